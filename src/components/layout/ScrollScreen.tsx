@@ -1,0 +1,45 @@
+import type { ReactElement } from 'react';
+import {
+  ScrollView,
+  StyleSheet,
+  type StyleProp,
+  type ViewStyle,
+} from 'react-native';
+import { useScrollProps } from '../../hooks/useScrollProps';
+import { SPACING } from '../../themes/geometry';
+import { Screen, type ScreenProps } from './Screen';
+
+interface ScrollScreenProps extends ScreenProps {
+  /** Enables pull-to-refresh, which spins until the returned promise settles. */
+  onRefresh?(): unknown;
+  contentStyle?: StyleProp<ViewStyle>;
+}
+
+export function ScrollScreen({
+  onRefresh,
+  contentStyle,
+  children,
+  ...screenProps
+}: ScrollScreenProps): ReactElement {
+  const scrollProps = useScrollProps(onRefresh);
+  return (
+    <Screen {...screenProps}>
+      <ScrollView
+        {...scrollProps}
+        contentContainerStyle={[
+          scrollProps.contentContainerStyle,
+          styles.content,
+          Boolean(screenProps.footer) && styles.aboveFooter,
+          contentStyle,
+        ]}
+      >
+        {children}
+      </ScrollView>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { gap: SPACING.gap },
+  aboveFooter: { paddingBottom: SPACING.gap },
+});

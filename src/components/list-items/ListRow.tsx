@@ -1,0 +1,99 @@
+import type { LucideIcon } from 'lucide-react-native';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View, type AccessibilityProps } from 'react-native';
+import { SIZES, SPACING } from '../../themes/geometry';
+import type { Tone } from '../../themes/theme';
+import { useTheme } from '../../themes/ThemeProvider';
+import type { TextVariant } from '../../themes/typography';
+import { PressableArea } from '../buttons/PressableArea';
+import { Typography } from '../text/Typography';
+
+export interface ListRowProps extends AccessibilityProps {
+  title: string;
+  titleVariant?: TextVariant;
+  /** Colors the title and `icon`. */
+  tone?: Tone;
+  /** Text, which may contain nested Typography elements. */
+  subtitle?: ReactNode;
+  icon?: LucideIcon;
+  leading?: ReactNode;
+  /** Screen readers cannot reach a control here when the row has `onPress`. */
+  trailing?: ReactNode;
+  hasChevron?: boolean;
+  isDisabled?: boolean;
+  onPress?(): void;
+}
+
+/** Has no background; wrap it in ListGroup or GroupedItem. */
+export function ListRow({
+  title,
+  titleVariant = 'label',
+  tone,
+  subtitle,
+  icon: Icon,
+  leading,
+  trailing,
+  hasChevron,
+  isDisabled,
+  onPress,
+  ...accessibilityProps
+}: ListRowProps): ReactElement {
+  const { colors, tones } = useTheme();
+  const content = (
+    <>
+      {Icon && (
+        <Icon size={SIZES.icon} color={tones[tone ?? 'neutral'].foreground} />
+      )}
+      {leading}
+      <View style={styles.texts}>
+        <Typography variant={titleVariant} tone={tone} numberOfLines={3}>
+          {title}
+        </Typography>
+        {subtitle ? (
+          <Typography variant="caption" tone="neutral">
+            {subtitle}
+          </Typography>
+        ) : null}
+      </View>
+      {typeof trailing === 'string' ? (
+        <Typography variant="caption" tone="neutral">
+          {trailing}
+        </Typography>
+      ) : (
+        trailing
+      )}
+      {hasChevron && (
+        <ChevronRight size={SIZES.icon} color={colors.textSecondary} />
+      )}
+    </>
+  );
+
+  return onPress ? (
+    <PressableArea
+      {...accessibilityProps}
+      disabled={isDisabled}
+      onPress={onPress}
+      style={[styles.row, isDisabled && styles.disabled]}
+    >
+      {content}
+    </PressableArea>
+  ) : (
+    <View {...accessibilityProps} style={styles.row}>
+      {content}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    minHeight: SIZES.row,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.gap,
+    paddingHorizontal: SPACING.gutter,
+    paddingVertical: 6,
+  },
+  texts: { flex: 1, paddingVertical: SPACING.tiny },
+  disabled: { opacity: 0.5 },
+});

@@ -1,0 +1,130 @@
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import {
+  Animated,
+  KeyboardAvoidingView,
+  Modal,
+  Pressable,
+  ScrollView,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+} from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useAnimatedNumber } from '../../hooks/useAnimatedNumber';
+import { RADII, SIZES, SPACING } from '../../themes/geometry';
+import { useTheme } from '../../themes/ThemeProvider';
+import { Typography } from '../text/Typography';
+
+const SLIDE_DURATION_MS = 260;
+const SHEET_PADDING = 20;
+
+interface BottomSheetProps {
+  title: string;
+  /** Called for the Android back button and for a press outside the sheet. */
+  onClose(): void;
+  /** Set when `children` is a virtualized list, which scrolls by itself. */
+  hasOwnScrollView?: boolean;
+  children: ReactNode;
+}
+
+/** The sheet is open while it is mounted. */
+export function BottomSheet({
+  title,
+  onClose,
+  hasOwnScrollView = false,
+  children,
+}: BottomSheetProps): ReactElement {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const insets = useSafeAreaInsets();
+  const { height: windowHeight } = useWindowDimensions();
+  const progress = useAnimatedNumber(1, {
+    initialValue: 0,
+    durationMs: SLIDE_DURATION_MS,
+  });
+  const translateY = progress.interpolate({
+    inputRange: [0, 1],
+    outputRange: [windowHeight, 0],
+  });
+  const heading = (
+    <Typography role="heading" variant="title">
+      {title}
+    </Typography>
+  );
+
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={title}
+      onRequestClose={onClose}
+    >
+      <Animated.View
+        style={[
+          StyleSheet.absoluteFill,
+          { backgroundColor: colors.scrim, opacity: progress },
+        ]}
+      />
+      <KeyboardAvoidingView
+        behavior="padding"
+        keyboardVerticalOffset={-insets.bottom}
+        style={styles.container}
+      >
+        <Pressable
+          role="button"
+          aria-label={t('common.close')}
+          onPress={onClose}
+          style={[
+            styles.dismissArea,
+            { minHeight: insets.top + SIZES.touchTarget },
+          ]}
+        />
+        <Animated.View
+          onAccessibilityEscape={onClose}
+          style={[
+            styles.sheet,
+            {
+              backgroundColor: colors.sheet,
+              paddingBottom: insets.bottom + SPACING.gutter,
+              transform: [{ translateY }],
+            },
+          ]}
+        >
+          {hasOwnScrollView ? (
+            <>
+              <View style={styles.listHeading}>{heading}</View>
+              {children}
+            </>
+          ) : (
+            <ScrollView
+              alwaysBounceVertical={false}
+              keyboardShouldPersistTaps="handled"
+              contentContainerStyle={styles.content}
+            >
+              {heading}
+              {children}
+            </ScrollView>
+          )}
+        </Animated.View>
+      </KeyboardAvoidingView>
+    </Modal>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { flex: 1 },
+  dismissArea: { flexGrow: 1, outlineStyle: 'solid', outlineWidth: 0 },
+  sheet: {
+    flexShrink: 1,
+    paddingTop: SPACING.large,
+    borderTopLeftRadius: RADII.sheet,
+    borderTopRightRadius: RADII.sheet,
+  },
+  listHeading: {
+    paddingHorizontal: SHEET_PADDING,
+    paddingBottom: SPACING.small,
+  },
+  content: { gap: SPACING.gap, paddingHorizontal: SHEET_PADDING },
+});
