@@ -117,7 +117,11 @@ export const THEMES: Record<ThemeName, Theme> = {
     tones: {
       neutral: createTint('#5A605B'),
       success: createTint('#1B6F28'),
-      warning: createTint('#855400'),
+      // A tint of this dark amber looks beige, so the background uses the fill.
+      warning: {
+        foreground: '#855400',
+        background: applyOpacity(SHARED_FILLS.queued.background, 0.22),
+      },
       danger: createTint('#B92020'),
       info: createTint('#175CB0'),
     },

@@ -53,6 +53,7 @@ export function Banner({
         <Button
           {...action}
           isCompact
+          style={styles.action}
           fill={fills[TONE_DEFAULTS[tone].actionFill]}
         />
       )}
@@ -67,13 +68,16 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'flex-end',
     columnGap: SPACING.small,
+    rowGap: SPACING.tiny,
     paddingHorizontal: 14,
     paddingVertical: SPACING.small,
     borderRadius: RADII.input,
   },
-  // Below `flexBasis`, the action wraps to its own line.
+  // The message takes the spare width of a shared line. Below its `flexBasis`,
+  // the action wraps and fills a line of its own.
+  action: { flexGrow: 1 },
   content: {
-    flexGrow: 1,
+    flexGrow: 1000,
     flexBasis: 150,
     flexDirection: 'row',
     alignItems: 'center',

@@ -1,8 +1,8 @@
-import { format } from 'date-fns/format';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useDeviceServices } from '../../hooks/useDeviceServices';
+import { formatDateWithYear } from '../../utils/format-time';
 import { Typography } from '../text/Typography';
 import { FieldFrame, type FieldProps } from './FieldFrame';
 
@@ -24,7 +24,7 @@ export function DateField({
   const { DatePicker } = useDeviceServices();
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   const { label } = fieldProps;
-  const formattedDate = format(value, 'd MMM yyyy');
+  const formattedDate = formatDateWithYear(value.getTime());
 
   return (
     <>
