@@ -1,0 +1,74 @@
+"""The PostgreSQL connection pool."""
+
+import asyncio
+from collections.abc import Awaitable, Callable
+from typing import TypeVar
+
+from pydantic_core import to_json
+from sqlalchemy import exc
+from sqlalchemy.ext.asyncio import AsyncConnection, AsyncSession, create_async_engine
+
+POOL_SIZE = 10
+# Shorter than the app's request timeout of 8 s, so that the app receives the 503.
+CONNECTION_TIMEOUT_SECONDS = 5
+# Connection failure, failed login, missing database, exhausted resources, shutdown or start-up.
+_UNAVAILABLE_SQLSTATE_CLASSES = ("08", "28", "3D", "53", "57")
+
+Executor = AsyncConnection | AsyncSession
+ResultT = TypeVar("ResultT")
+
+
+class Database:
+    """A fixed pool. Hold one connection or session at a time, or a full pool deadlocks."""
+
+    def __init__(self, url: str) -> None:
+        self.engine = create_async_engine(
+            "postgresql+asyncpg://",
+            connect_args={
+                # asyncpg parses the URL itself, so libpq parameters such as sslmode work.
+                "dsn": url,
+                "timeout": CONNECTION_TIMEOUT_SECONDS,
+                # JIT compilation takes longer than any of this server's queries.
+                "server_settings": {"jit": "off"},
+            },
+            isolation_level="AUTOCOMMIT",
+            pool_size=POOL_SIZE,
+            max_overflow=0,
+            pool_timeout=CONNECTION_TIMEOUT_SECONDS,
+            hide_parameters=True,
+            json_serializer=lambda value: to_json(value).decode(),
+        )
+        self._transactional_engine = self.engine.execution_options(isolation_level="READ COMMITTED")
+
+    def open_session(self) -> AsyncSession:
+        """Return an ORM session, whose changes are rolled back unless the caller commits."""
+        return AsyncSession(self._transactional_engine, expire_on_commit=False)
+
+    def open_autocommit_connection(self) -> AsyncConnection:
+        """Return a connection that saves the BEGIN and COMMIT round trips of each statement."""
+        return self.engine.connect()
+
+    async def close(self) -> None:
+        await self.engine.dispose()
+
+
+def is_database_unavailable(error: BaseException) -> bool:
+    """Tell an outage, which a retry can outlast, from a fault in a statement."""
+    if isinstance(error, exc.DBAPIError):
+        sqlstate = getattr(error.orig, "sqlstate", None) or ""
+        return error.connection_invalidated or sqlstate.startswith(_UNAVAILABLE_SQLSTATE_CLASSES)
+    return isinstance(error, OSError | exc.TimeoutError)
+
+
+def run_transaction(url: str, operation: Callable[[AsyncSession], Awaitable[ResultT]]) -> ResultT:
+    """Run and commit `operation` from synchronous code, such as a command."""
+
+    async def run_operation() -> ResultT:
+        database = Database(url)
+        try:
+            async with database.open_session() as session, session.begin():
+                return await operation(session)
+        finally:
+            await database.close()
+
+    return asyncio.run(run_operation())

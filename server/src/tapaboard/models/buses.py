@@ -1,0 +1,40 @@
+from datetime import datetime
+from uuid import UUID
+
+from sqlalchemy import CheckConstraint, ForeignKey
+from sqlalchemy.orm import Mapped, mapped_column, relationship
+
+from tapaboard.models.base import Base, InsertionTime, UuidPrimaryKey
+from tapaboard.models.date_range import DateRangeMixin
+from tapaboard.models.staff import Staff
+
+
+class Bus(Base):
+    __tablename__ = "buses"
+
+    id: Mapped[UuidPrimaryKey]
+    number: Mapped[str] = mapped_column(unique=True)
+    route_name: Mapped[str]
+    active: Mapped[bool] = mapped_column(default=True)
+
+
+class Assignment(DateRangeMixin, Base):
+    """Authorizes a staff member to upload for a bus on the dates that it covers.
+
+    Once `ended_at` is set, the bus is no longer theirs, but queued scans of the covered dates
+    still upload. An assignment that was ended before it started covers no date.
+    """
+
+    __tablename__ = "assignments"
+    __table_args__ = (
+        CheckConstraint("end_date >= start_date OR ended_at IS NOT NULL", name="date_order"),
+    )
+
+    id: Mapped[UuidPrimaryKey]
+    bus_id: Mapped[UUID] = mapped_column(ForeignKey("buses.id"), index=True)
+    staff_id: Mapped[UUID] = mapped_column(ForeignKey("staff.id"), index=True)
+    created_at: Mapped[InsertionTime]
+    ended_at: Mapped[datetime | None]
+
+    bus: Mapped[Bus] = relationship(lazy="raise")
+    staff: Mapped[Staff] = relationship(lazy="raise")

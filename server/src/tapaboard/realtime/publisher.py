@@ -1,0 +1,31 @@
+"""What a request tells the connected phones. Call it from BackgroundTasks, after the commit."""
+
+from collections.abc import Iterable
+from uuid import UUID
+
+import socketio
+
+from tapaboard.realtime.gateway import SIGNED_IN_ROOM, format_bus_room
+from tapaboard.realtime.reauthorizer import Reauthorizer
+from tapaboard.realtime.schemas import CountsUpdateEvent
+
+
+class Publisher:
+    def __init__(self, server: socketio.AsyncServer, reauthorizer: Reauthorizer) -> None:
+        self._server = server
+        self._reauthorizer = reauthorizer
+
+    async def emit_counts_updates(self, updates: Iterable[CountsUpdateEvent]) -> None:
+        for update in updates:
+            payload = update.model_dump(mode="json")
+            await self._server.emit("counts:update", payload, to=format_bus_room(update.bus_id))
+
+    async def emit_card_changed(self) -> None:
+        await self._server.emit("card:changed", to=SIGNED_IN_ROOM)
+
+    async def emit_cache_invalidated(self) -> None:
+        await self._server.emit("cache:invalidated", to=SIGNED_IN_ROOM)
+
+    async def reauthorize_sockets(self, staff_id: UUID) -> None:
+        """Apply a change of sessions, role or assignments to this person's open sockets."""
+        await self._reauthorizer.reauthorize_sockets(staff_id)
