@@ -1,0 +1,31 @@
+from datetime import date
+from uuid import UUID
+
+from pydantic import Field
+
+from tapaboard.fields import BoundedDate
+from tapaboard.schemas import ApiModel, ItemList
+
+
+class StaffAssignment(ApiModel):
+    id: UUID
+    bus_id: UUID
+    bus_number: str
+    staff_id: UUID
+    staff_name: str
+    start_date: date
+    end_date: date | None
+    is_effective_today: bool = Field(
+        description="False before the start date, and while a newer assignment overrides this one."
+    )
+
+
+class StaffAssignmentList(ItemList[StaffAssignment]):
+    pass
+
+
+class AssignmentCreate(ApiModel):
+    bus_id: UUID
+    staff_id: UUID
+    start_date: BoundedDate
+    end_date: BoundedDate | None = None
