@@ -1,0 +1,19 @@
+// Must be first: uuid needs crypto.getRandomValues, which Hermes lacks.
+import 'react-native-get-random-values';
+import { AppRegistry } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { name as appName } from './app.json';
+import { App } from './src/App';
+import { createNativeServices } from './src/native/native-services';
+
+const services = createNativeServices();
+
+function Root() {
+  return (
+    <GestureHandlerRootView>
+      <App services={services} />
+    </GestureHandlerRootView>
+  );
+}
+
+AppRegistry.registerComponent(appName, () => Root);
