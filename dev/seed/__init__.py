@@ -1,0 +1,1 @@
+"""Fills a development database with the school of dev/school.json."""
