@@ -1,0 +1,82 @@
+import { spawnSync } from 'node:child_process';
+import { existsSync } from 'node:fs';
+import path from 'node:path';
+import { DEV_DIRECTORY, PROJECT_DIRECTORY } from './paths';
+import { SetupError } from './setup-error';
+
+const SERVER_DIRECTORY = path.join(PROJECT_DIRECTORY, 'server');
+const DEVELOPMENT_JWT_SECRET = 'development-only-secret-for-loopback-servers';
+
+export interface ServerSettings {
+  databaseUrl: string;
+  allowedOrigins?: string[];
+}
+
+/**
+ * Prepends the server's virtual environment to PATH, so that child processes
+ * find `tapaboard` and `python` without the start-up time of `poetry run`.
+ */
+export function activateVirtualEnvironment(): void {
+  const poetry = spawnSync('poetry', ['env', 'info', '--executable'], {
+    cwd: SERVER_DIRECTORY,
+    encoding: 'utf8',
+  });
+  if (poetry.error) {
+    throw new SetupError(
+      'Poetry is not on PATH. Install it, then run: poetry -C server install',
+    );
+  }
+  const binDirectory = path.resolve(
+    SERVER_DIRECTORY,
+    poetry.stdout.trim(),
+    '..',
+  );
+  if (!existsSync(path.join(binDirectory, 'tapaboard'))) {
+    throw new SetupError(
+      "The server's packages are not installed. Run: poetry -C server install",
+    );
+  }
+  process.env.PATH = [binDirectory, process.env.PATH].join(path.delimiter);
+}
+
+/** The school's time zone is that of this process. */
+export function buildServerEnvironment({
+  databaseUrl,
+  allowedOrigins = [],
+}: ServerSettings): NodeJS.ProcessEnv {
+  return {
+    ...process.env,
+    DATABASE_URL: databaseUrl,
+    JWT_SECRET: DEVELOPMENT_JWT_SECRET,
+    SCHOOL_TIMEZONE: Intl.DateTimeFormat().resolvedOptions().timeZone,
+    ALLOWED_ORIGINS: allowedOrigins.join(','),
+  };
+}
+
+/** Returns the standard output, or throws the standard error on failure. */
+export function runServerCommand(
+  databaseUrl: string,
+  [executable, ...commandArguments]: [string, ...string[]],
+  standardInput = '',
+): string {
+  const result = spawnSync(executable, commandArguments, {
+    cwd: DEV_DIRECTORY,
+    env: buildServerEnvironment({ databaseUrl }),
+    input: standardInput,
+    encoding: 'utf8',
+  });
+  if (result.status !== 0) {
+    throw result.error ?? new SetupError(result.stderr.trim());
+  }
+  return result.stdout;
+}
+
+export function migrateDatabase(databaseUrl: string): void {
+  runServerCommand(databaseUrl, ['tapaboard', 'migrate']);
+}
+
+/** Returns false, and writes nothing, if the database holds other data. */
+export function seedDatabase(databaseUrl: string): boolean {
+  const output = runServerCommand(databaseUrl, ['python', '-m', 'seed']);
+  return output.trim() === 'seeded';
+}
