@@ -50,6 +50,8 @@ export function buildServerEnvironment({
     JWT_SECRET: DEVELOPMENT_JWT_SECRET,
     SCHOOL_TIMEZONE: Intl.DateTimeFormat().resolvedOptions().timeZone,
     ALLOWED_ORIGINS: allowedOrigins.join(','),
+    // Containers often disable the bytecode cache, which slows every start.
+    PYTHONDONTWRITEBYTECODE: '',
   };
 }
 
