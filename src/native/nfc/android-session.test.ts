@@ -120,9 +120,19 @@ it('disables reader mode on stop', async () => {
 });
 
 it('opens the NFC settings', async () => {
+  NfcManager.goToNfcSetting.mockResolvedValue(true);
   const { session } = await startSession();
 
   await session.openSystemSettings();
 
   expect(NfcManager.goToNfcSetting).toHaveBeenCalledTimes(1);
+});
+
+it('rejects when the NFC settings do not open', async () => {
+  NfcManager.goToNfcSetting.mockResolvedValue(false);
+  const { session } = await startSession();
+
+  await expect(session.openSystemSettings()).rejects.toThrow(
+    'ACTION_NFC_SETTINGS',
+  );
 });

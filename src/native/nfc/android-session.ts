@@ -75,7 +75,9 @@ export function createAndroidSession(delegate: NfcSessionDelegate): NfcSession {
     },
 
     async openSystemSettings() {
-      await NfcManager.goToNfcSetting();
+      if (!(await NfcManager.goToNfcSetting())) {
+        throw new Error('Failed to start the ACTION_NFC_SETTINGS activity');
+      }
     },
   };
 }
