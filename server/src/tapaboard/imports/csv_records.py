@@ -2,6 +2,7 @@
 
 import csv
 import io
+import math
 import re
 import unicodedata
 from collections.abc import Iterator
@@ -12,6 +13,7 @@ from charset_normalizer import from_bytes
 from tapaboard.error_codes import ErrorCode
 from tapaboard.imports.errors import ImportFileError
 
+_ENCODINGS = ["utf_8", "utf_16", "cp1252"]
 # ZIP (xlsx, ods, numbers) and OLE2 (xls).
 _WORKBOOK_SIGNATURES = (b"PK\x03\x04", b"\xd0\xcf\x11\xe0")
 # The strict parser refuses spaces between a closing quote and the delimiter.
@@ -30,7 +32,12 @@ def decode_file(content: bytes) -> str:
     """Return text that is ready for `parse_records`."""
     if content.startswith(_WORKBOOK_SIGNATURES):
         raise ImportFileError(ErrorCode.FILE_IS_WORKBOOK, "file is a workbook; save it as CSV")
-    match = from_bytes(content, cp_isolation=["utf_8", "utf_16", "cp1252"]).best()
+    # The library's own threshold and ranking are made for prose, and read some short UTF-8 tables
+    # as Windows-1252. So keep every encoding that decodes the file, and take the strictest.
+    matches = from_bytes(
+        content, cp_isolation=_ENCODINGS, threshold=math.inf, preemptive_behaviour=False
+    )
+    match = min(matches, key=lambda match: _ENCODINGS.index(match.encoding), default=None)
     if match is None or "\0" in str(match):
         raise ImportFileError(ErrorCode.FILE_UNREADABLE, "file is not text; save it as CSV UTF-8")
     text = unicodedata.normalize("NFC", _INVISIBLE_CHARACTERS.sub("", str(match)))

@@ -39,7 +39,7 @@ class StudentImportPlan:
         buses: Sequence[Bus],
     ) -> None:
         self._students_by_ref = students_by_ref
-        self._bus_numbers_by_id = {bus.id: bus.number for bus in buses}
+        self._stored_bus_numbers = {bus.id: bus.number for bus in buses}
         self._buses_by_number = {bus.number: bus for bus in buses}
         self._buses_by_key = {_fold_identifier(bus.number): bus for bus in buses}
         listed_refs = {row.values["roster_ref"] for row in csv_rows}
@@ -112,15 +112,20 @@ class StudentImportPlan:
     def _find_bus(self, number: str) -> Bus | None:
         return self._buses_by_number.get(number) or self._buses_by_key.get(_fold_identifier(number))
 
-    def _add_bus(self, row: StudentImportRow) -> Bus:
-        bus = Bus(id=uuid4(), number=row.bus, route_name=row.route_name or "", active=True)
-        self._buses_by_key[_fold_identifier(bus.number)] = bus
-        self.new_buses.append(bus)
+    def _find_or_add_bus(self, row: StudentImportRow) -> Bus:
+        """A new bus takes the first route name listed for it. A stored bus keeps its own."""
+        bus = self._find_bus(row.bus)
+        if bus is None:
+            bus = Bus(id=uuid4(), number=row.bus, route_name="", active=True)
+            self._buses_by_key[_fold_identifier(bus.number)] = bus
+            self.new_buses.append(bus)
+        if bus.id not in self._stored_bus_numbers:
+            bus.route_name = bus.route_name or row.route_name or ""
         return bus
 
     def _accept_row(self, row: StudentImportRow) -> None:
         self._accepted_refs.add(row.roster_ref)
-        bus = self._find_bus(row.bus) or self._add_bus(row)
+        bus = self._find_or_add_bus(row)
         row.bus = bus.number
         old = self._students_by_ref.get(row.roster_ref)
         new = StoredStudent(
@@ -138,7 +143,7 @@ class StudentImportPlan:
         if old.full_name != new.full_name:
             row.previous_full_name = old.full_name
         if old.bus_id != new.bus_id:
-            row.previous_bus = self._bus_numbers_by_id[old.bus_id]
+            row.previous_bus = self._stored_bus_numbers[old.bus_id]
 
 
 def _validate_full_name(full_name: str) -> ImportReasonCode | None:
