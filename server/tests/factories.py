@@ -23,6 +23,10 @@ _PASSWORD_HASH = bcrypt.using(rounds=4).hash(PASSWORD)
 _sequence = itertools.count(1000)
 
 
+def offset_now(**delta):
+    return datetime.now(UTC) + timedelta(**delta)
+
+
 def build_scan(bus, card=None, *, student=None, **fields):
     """Return a POST /scans body: by default a Board, now, on this morning's trip."""
     defaults = {
@@ -37,6 +41,12 @@ def build_scan(bus, card=None, *, student=None, **fields):
         "scannedAt": datetime.now(UTC),
     }
     return to_jsonable_python(defaults | fields)
+
+
+def build_trip_completion(bus, **fields):
+    """Return a POST /trip-completions body that ends this morning's trip now."""
+    defaults = {"id": uuid4(), "busId": bus.id, "serviceDate": TODAY, "trip": "morning"}
+    return to_jsonable_python(defaults | {"completedAt": datetime.now(UTC)} | fields)
 
 
 class Factory:

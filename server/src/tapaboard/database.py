@@ -11,8 +11,8 @@ from sqlalchemy.ext.asyncio import AsyncConnection, AsyncSession, create_async_e
 POOL_SIZE = 10
 # Shorter than the app's request timeout of 8 s, so that the app receives the 503.
 CONNECTION_TIMEOUT_SECONDS = 5
-# Connection failure, failed login, missing database, exhausted resources, shutdown or start-up.
-_UNAVAILABLE_SQLSTATE_CLASSES = ("08", "28", "3D", "53", "57")
+# Failed connection or login, missing database, exhausted resources, closed database, restart.
+_UNAVAILABLE_SQLSTATE_CLASSES = ("08", "28", "3D", "53", "55", "57")
 
 Executor = AsyncConnection | AsyncSession
 ResultT = TypeVar("ResultT")

@@ -8,7 +8,7 @@ from pydantic import AfterValidator, AwareDatetime, StringConstraints
 MIN_YEAR = 1969  # A phone whose clock was reset reports the Unix epoch in its local time.
 MAX_YEAR = 2199
 MIN_PASSWORD_LENGTH = 10
-MAX_PASSWORD_BYTES = 72  # bcrypt ignores every later byte.
+MAX_PASSWORD_BYTES = 72  # bcrypt's limit.
 
 # A pattern also makes Pydantic refuse lone surrogates, which UTF-8 cannot encode.
 _WITHOUT_NUL_PATTERN = r"^[^\x00]*$"

@@ -5,6 +5,7 @@ import pytest
 
 from tapaboard.models import Scan
 from tests.factories import TODAY, YESTERDAY, build_scan
+from tests.support.clients import get_error
 
 
 async def test_linked_card_is_accepted_with_its_student(attendant, bus, student, card):
@@ -104,7 +105,7 @@ async def test_card_after_a_manual_board_is_a_duplicate(attendant, bus, student,
 async def test_manual_scan_of_a_missing_student_is_refused(attendant, bus):
     response = await attendant.post("/scans", json=build_scan(bus, studentId=uuid4()))
 
-    assert (response.status_code, response.json()["code"]) == (404, "student_not_found")
+    assert get_error(response) == (404, "student_not_found")
 
 
 async def test_student_of_another_bus_is_accepted_with_their_own_bus(
@@ -131,4 +132,4 @@ async def test_resent_id_for_another_bus_is_a_conflict(admin, bus, other_bus, ca
 
     response = await admin.post("/scans", json=build_scan(other_bus, card, id=stored["id"]))
 
-    assert (response.status_code, response.json()["code"]) == (409, "scan_id_conflict")
+    assert get_error(response) == (409, "scan_id_conflict")

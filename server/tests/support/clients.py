@@ -6,9 +6,13 @@ from collections import defaultdict
 import httpx
 import socketio
 
-from tests.factories import build_scan
+from tests.factories import TODAY, build_scan
+from tests.support.polling import TIMEOUT_SECONDS
 
-TIMEOUT_SECONDS = 30
+
+def get_error(response):
+    """Return the status and the error code of `response`."""
+    return response.status_code, response.json().get("code")
 
 
 class StaffClient(httpx.AsyncClient):
@@ -23,6 +27,19 @@ class StaffClient(httpx.AsyncClient):
         response = await self.post("/scans", json=build_scan(bus, card, **fields))
         assert response.status_code == 200, response.text
         return response.json()
+
+    async def post_batch(self, *scans):
+        response = await self.post("/scans/batch", json={"scans": scans})
+        return response.raise_for_status().json()
+
+    async def void_scan(self, scan):
+        response = await self.post(f"/scans/{scan['id']}/void")
+        return response.raise_for_status().json()
+
+    async def get_dashboard(self, **parameters):
+        defaults = {"date": TODAY, "trip": "morning"}
+        response = await self.get("/dashboard", params=defaults | parameters)
+        return response.raise_for_status().json()
 
 
 class SocketClient:

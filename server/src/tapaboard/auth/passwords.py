@@ -19,6 +19,7 @@ async def hash_password(password: str) -> str:
 
 async def verify_password(password: str, password_hash: str | None) -> bool:
     """A `password_hash` of None takes as long as a mismatch, so timing reveals no account."""
+    if len(password.encode()) > MAX_PASSWORD_BYTES:
+        return False
     loop = asyncio.get_running_loop()
-    is_match = await loop.run_in_executor(_executor, _crypt_context.verify, password, password_hash)
-    return is_match and len(password.encode()) <= MAX_PASSWORD_BYTES
+    return await loop.run_in_executor(_executor, _crypt_context.verify, password, password_hash)

@@ -19,6 +19,12 @@ from tapaboard.errors import ApiError
 from tapaboard.models import Staff
 
 
+class _WrongPasswordError(ApiError):
+    def __init__(self) -> None:
+        # Not 401, which would sign the user out.
+        super().__init__(HTTPStatus.FORBIDDEN, ErrorCode.WRONG_PASSWORD, "currentPassword is wrong")
+
+
 async def sign_in(
     resources: Resources, *, request: SignInRequest, client_address: str
 ) -> SignInResponse:
@@ -47,12 +53,13 @@ async def change_password(
     verified_hash = await _verify_credentials(
         resources, email, request.current_password, client_address
     )
+    if verified_hash is None:
+        raise _WrongPasswordError
     new_hash = await hash_password(request.new_password)
     async with resources.database.open_session() as session, session.begin():
         staff = await _lock_verified_staff(session, email, verified_hash)
         if staff is None:
-            message = "currentPassword is incorrect"
-            raise ApiError(HTTPStatus.FORBIDDEN, ErrorCode.WRONG_PASSWORD, message)
+            raise _WrongPasswordError
         staff.password_hash = new_hash
         await revoke_sessions(session, staff_id=caller.id, except_session_id=caller.session_id)
 
