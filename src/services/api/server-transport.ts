@@ -2,7 +2,7 @@ import axios, { type AxiosInstance } from 'axios';
 import { io, type Socket } from 'socket.io-client';
 
 export const REQUEST_TIMEOUT_MS = 8000;
-const MAX_RECONNECTION_DELAY_MS = 30_000;
+export const MAX_RECONNECTION_DELAY_MS = 30_000;
 
 export interface SocketCredentials {
   token: string | null;

@@ -21,12 +21,7 @@ export interface NetworkMonitor {
 }
 
 export type FeedbackCue =
-  | 'success'
-  | 'queued'
-  | 'duplicate'
-  | 'unknownCard'
-  | 'rejected'
-  | 'otherBus';
+  'success' | 'queued' | 'duplicate' | 'unknownCard' | 'rejected' | 'otherBus';
 
 export interface FeedbackPlayer {
   /** Keeps the sounds in memory until every caller has released them. */

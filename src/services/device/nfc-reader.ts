@@ -7,11 +7,7 @@ import type { Unsubscribe } from './unsubscribe';
  * - `unsupported`: the device has no NFC hardware.
  */
 export type NfcReaderStatus =
-  | 'starting'
-  | 'reading'
-  | 'paused'
-  | 'disabled'
-  | 'unsupported';
+  'starting' | 'reading' | 'paused' | 'disabled' | 'unsupported';
 
 export interface NfcReaderSubscriber {
   /** Initial text of the iOS reader sheet. */
