@@ -1,0 +1,33 @@
+import { createSelector } from '@reduxjs/toolkit';
+import type { QueueItem } from '../../services/queue/queue-item';
+import type { RootState } from '../store/store-types';
+
+export function selectQueueItems(state: RootState): QueueItem[] {
+  return state.scans.queue.items;
+}
+
+export function selectQueueSize(state: RootState): number {
+  return selectQueueItems(state).length;
+}
+
+export function selectQueueItem(
+  state: RootState,
+  itemId: string,
+): QueueItem | undefined {
+  return selectQueueItems(state).find(item => item.id === itemId);
+}
+
+export const selectFailedItems = createSelector([selectQueueItems], items =>
+  items.filter(item => item.syncState === 'failed'),
+);
+
+export const selectPendingItems = createSelector([selectQueueItems], items =>
+  items.filter(item => item.syncState === 'pending'),
+);
+
+/** Leaves out awaited scans, so that the badge does not flash on every read. */
+export const selectUnsentCount = createSelector(
+  [selectQueueItems, (state: RootState) => state.scanResults.awaitedScanIds],
+  (items, awaitedScanIds) =>
+    items.filter(item => !awaitedScanIds.includes(item.id)).length,
+);

@@ -1,0 +1,47 @@
+import { createSlice, isAnyOf, type PayloadAction } from '@reduxjs/toolkit';
+import type { ApiErrorCode } from '../../services/api/api-error';
+import { uploadFailed, uploadSucceeded } from './queue-slice';
+
+interface ConnectionState {
+  /** The network was lost or the last request failed. A response clears it. */
+  isOffline: boolean;
+  sendingItemIds: string[];
+  /** Why the last request for the current trip failed. */
+  dashboardErrorCode: ApiErrorCode | null;
+}
+
+const initialState: ConnectionState = {
+  isOffline: false,
+  sendingItemIds: [],
+  dashboardErrorCode: null,
+};
+
+export const connectionSlice = createSlice({
+  name: 'connection',
+  initialState,
+  reducers: {
+    availabilityChanged(
+      state,
+      { payload }: PayloadAction<{ isAvailable: boolean }>,
+    ) {
+      state.isOffline = !payload.isAvailable;
+    },
+    dashboardRequestSettled(
+      state,
+      { payload: errorCode }: PayloadAction<ApiErrorCode | null>,
+    ) {
+      state.dashboardErrorCode = errorCode;
+    },
+    uploadStarted(state, { payload: itemIds }: PayloadAction<string[]>) {
+      state.sendingItemIds = itemIds;
+    },
+  },
+  extraReducers: builder => {
+    builder.addMatcher(isAnyOf(uploadSucceeded, uploadFailed), state => {
+      state.sendingItemIds = [];
+    });
+  },
+});
+
+export const { availabilityChanged, dashboardRequestSettled, uploadStarted } =
+  connectionSlice.actions;

@@ -1,0 +1,61 @@
+import { createSlice, isAnyOf, type PayloadAction } from '@reduxjs/toolkit';
+import type { UnsavedScan } from '../../services/scans/scan-result';
+import { duplicateReadRecorded } from './ledger-slice';
+import { itemQueued } from './queue-slice';
+import { scanActionSelected, tripSelected } from './scan-mode-slice';
+import { signedOut } from './session-slice';
+
+export const RECENT_RESULT_COUNT = 10;
+
+interface ScanResultsState {
+  /** The scan or duplicate read on the result card. */
+  shownResultId: string | null;
+  /** New scans whose first result has not been shown yet. */
+  awaitedScanIds: string[];
+  unsavedScans: UnsavedScan[];
+}
+
+const initialState: ScanResultsState = {
+  shownResultId: null,
+  awaitedScanIds: [],
+  unsavedScans: [],
+};
+
+export const scanResultsSlice = createSlice({
+  name: 'scanResults',
+  initialState,
+  reducers: {
+    firstResultShown(state, { payload: scanId }: PayloadAction<string>) {
+      state.awaitedScanIds = state.awaitedScanIds.filter(id => id !== scanId);
+    },
+    /** Takes over the result card, because that card must be read again. */
+    scanSaveFailed(state, { payload }: PayloadAction<UnsavedScan>) {
+      state.shownResultId = payload.id;
+      state.unsavedScans = [...state.unsavedScans, payload].slice(
+        -RECENT_RESULT_COUNT,
+      );
+    },
+    resultCardCleared(state) {
+      state.shownResultId = null;
+    },
+  },
+  extraReducers: builder => {
+    builder
+      .addCase(itemQueued, (state, { payload }) => {
+        if (payload.kind === 'scan') {
+          state.shownResultId = payload.id;
+          state.awaitedScanIds.push(payload.id);
+        }
+      })
+      .addCase(duplicateReadRecorded, (state, { payload }) => {
+        state.shownResultId = payload.id;
+      })
+      .addCase(signedOut, () => initialState)
+      .addMatcher(isAnyOf(tripSelected, scanActionSelected), state => {
+        state.shownResultId = null;
+      });
+  },
+});
+
+export const { firstResultShown, scanSaveFailed, resultCardCleared } =
+  scanResultsSlice.actions;

@@ -1,0 +1,149 @@
+import { v4 as createUuid } from 'uuid';
+import type { ScanAction } from '../../services/api/api-types';
+import type { LogMessage } from '../../services/logs/log-event';
+import type { QueuedScan } from '../../services/queue/queue-item';
+import { findOriginalScan } from '../../services/scans/duplicate-check';
+import {
+  getRiderKey,
+  type DuplicateRead,
+  type Rider,
+} from '../../services/scans/scan-records';
+import { toTripRef, type TripRef } from '../../services/scans/trip-ref';
+import { selectStudentDirectory } from '../selectors/card-cache-selectors';
+import { selectProfile } from '../selectors/session-selectors';
+import {
+  selectCurrentTrip,
+  selectTripActivity,
+} from '../selectors/trip-selectors';
+import { duplicateReadRecorded } from '../slices/ledger-slice';
+import { eventLogged } from '../slices/logs-slice';
+import { firstResultShown, scanSaveFailed } from '../slices/scan-results-slice';
+import type { RootState, Thunk } from '../store/store-types';
+import { applyDateChange } from './calendar-thunks';
+import { announceResult } from './feedback-thunks';
+import {
+  createItemBase,
+  getEventTime,
+  submitItem,
+  type SaveThunk,
+} from './queue-thunks';
+
+interface ScanTarget {
+  tripRef: TripRef;
+  action: ScanAction;
+}
+
+interface ScanInput extends ScanTarget {
+  rider: Rider;
+}
+
+function logReaderEvent(level: LogMessage['level'], message: string): Thunk {
+  return dispatch => dispatch(eventLogged({ kind: 'nfc', level, message }));
+}
+
+function getRiderEventTime(state: RootState, input: ScanInput): number {
+  const { latestEvents } = selectTripActivity(state, input.tripRef);
+  const previousEvent = latestEvents.get(getRiderKey(input.rider));
+  return getEventTime(state, previousEvent?.occurredAt);
+}
+
+export function createQueuedScan(
+  state: RootState,
+  input: ScanInput,
+): QueuedScan {
+  const { studentId, cardUid } = input.rider;
+  return {
+    ...createItemBase(state, input.tripRef, getRiderEventTime(state, input)),
+    kind: 'scan',
+    action: input.action,
+    studentId,
+    cardUid,
+    scannedAt: Date.now(),
+    isCardRetired:
+      cardUid !== null && state.cardCache.retiredUids.includes(cardUid),
+  };
+}
+
+export function submitScan(scan: QueuedScan): SaveThunk {
+  return async dispatch => {
+    const saveErrorCode = await dispatch(submitItem(scan));
+    if (saveErrorCode) {
+      dispatch(scanSaveFailed({ ...scan, saveErrorCode }));
+      dispatch(logReaderEvent('error', `scan not saved: ${saveErrorCode}`));
+    }
+    dispatch(firstResultShown(scan.id));
+    dispatch(announceResult(scan));
+    return saveErrorCode;
+  };
+}
+
+/** Records a scan without the duplicate check. It is manual if `cardUid` is null. */
+export function recordScan(input: ScanInput): SaveThunk {
+  return (dispatch, getState) =>
+    dispatch(submitScan(createQueuedScan(getState(), input)));
+}
+
+function recordDuplicateRead(input: ScanInput, originalScanId: string): Thunk {
+  return (dispatch, getState) => {
+    const read: DuplicateRead = {
+      ...toTripRef(input.tripRef),
+      ...input.rider,
+      id: createUuid(),
+      action: input.action,
+      occurredAt: getRiderEventTime(getState(), input),
+      originalScanId,
+    };
+    dispatch(duplicateReadRecorded(read));
+    dispatch(announceResult(read));
+  };
+}
+
+/** Everything up to the queued scan runs synchronously, so reads cannot interleave. */
+export function processCardRead(
+  uid: string,
+  target: ScanTarget,
+): Thunk<Promise<void>> {
+  return async (dispatch, getState, { cooldownTracker }) => {
+    const state = getState();
+    const profile = selectProfile(state);
+    if (!profile) {
+      return;
+    }
+    if (cooldownTracker.registerRead(uid, profile.cooldownSeconds).isIgnored) {
+      dispatch(logReaderEvent('info', `cooldown ignored uid=${uid}`));
+      return;
+    }
+
+    const student = selectStudentDirectory(state).studentsByUid.get(uid);
+    dispatch(
+      student
+        ? logReaderEvent('info', `read uid=${uid}`)
+        : logReaderEvent('warn', `read uid=${uid} not in card cache`),
+    );
+
+    const rider = { studentId: student?.id ?? null, cardUid: uid };
+    const activity = selectTripActivity(state, target.tripRef);
+    const originalScan = findOriginalScan(activity, rider, target.action);
+    if (originalScan) {
+      dispatch(recordDuplicateRead({ ...target, rider }, originalScan.id));
+      return;
+    }
+
+    const saveErrorCode = await dispatch(recordScan({ ...target, rider }));
+    if (saveErrorCode) {
+      cooldownTracker.clearRead(uid);
+    }
+  };
+}
+
+/** Processes a read in the selected trip and mode, as of the current date. */
+export function processCurrentTripRead(uid: string): Thunk<Promise<void>> {
+  return async (dispatch, getState) => {
+    dispatch(applyDateChange());
+    const tripRef = selectCurrentTrip(getState());
+    if (tripRef) {
+      const { action } = getState().scanMode;
+      await dispatch(processCardRead(uid, { tripRef, action }));
+    }
+  };
+}
