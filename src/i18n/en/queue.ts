@@ -1,1 +1,46 @@
-export const queue = {} as const;
+export const queue = {
+  title: 'Unsent scans',
+  synced: 'Synced',
+  offline: 'Offline',
+  unsent: '{{count, number}} unsent',
+  offlineSince: 'Offline · last synced {{time}}',
+  almostFull: 'Connect soon: scanning stops at 2,000 unsent scans.',
+  full: 'Scanning is blocked until this phone sends its 2,000 unsent scans.',
+  failedItems_one: '{{count}} scan needs your attention',
+  failedItems_other: '{{count}} scans need your attention',
+  view: 'View',
+  empty: 'Everything is sent',
+  emptyHint: 'Scans made without a connection wait here.',
+  failedSection: 'Needs your attention',
+  pendingSection: 'Waiting to send',
+  states: { pending: 'Pending', sending: 'Sending', failed: 'Failed' },
+  sendNow: 'Send now',
+  sent: 'Scans sent',
+  stillPending: 'Could not send yet. Your scans are safe on this phone.',
+  retry: 'Retry',
+  dismiss: 'Dismiss',
+  dismissed: 'Dismissed',
+  dismissSheet: {
+    title: 'Dismiss this?',
+    message: 'It will not count in the school’s attendance.',
+    boardMessage:
+      'It will not count in the school’s attendance, and nobody is listed on the bus for it. Check first that no child boarded with it.',
+    keep: 'Keep it',
+    confirm: 'Dismiss it',
+  },
+  pickStudent: {
+    action: 'Pick student',
+    title: 'Who used this card?',
+    choose: 'Choose',
+    confirmTitle: 'Was it {{name}}?',
+    confirmMessage:
+      'This card’s scans on this trip are recorded for this student. The card is not linked to them.',
+    confirm: 'Record for this student',
+    saved: 'Recorded for {{name}}',
+  },
+  storageError: {
+    title: 'Could not open your saved scans',
+    message:
+      'Nothing was changed or deleted. Try again, and restart the phone if this keeps happening.',
+  },
+} as const;

@@ -1,1 +1,61 @@
-export const trip = {} as const;
+export const trip = {
+  tripTabs: 'Trip',
+  endTrip: 'End trip',
+  unfinished: {
+    message_one: '{{count}} student still on bus from {{trip}}',
+    message_other: '{{count}} students still on bus from {{trip}}',
+    today: { morning: 'the morning trip', evening: 'the evening trip' },
+    yesterday: { morning: 'yesterday morning', evening: 'yesterday evening' },
+    otherBus: 'Bus {{number}}: {{message}}',
+    review: 'Review',
+  },
+  roster: {
+    title: 'Bus {{number}} · {{trip}}',
+    search: 'Name or roster number',
+    filter: 'Show',
+    all: 'All',
+    groups: {
+      waiting: 'Waiting',
+      onBus: 'On bus',
+      dropped: 'Dropped',
+      onAnotherBus: 'On another bus',
+      otherBuses: 'Other buses',
+    },
+    boardedOtherBus: 'Boarded bus {{number}} at {{time}}',
+    noMatches: 'No student matches',
+    noMatchesHint: 'Check the spelling, or try the roster number.',
+    emptyGroup: 'Nobody in this group',
+    emptyRosterHint: 'An admin adds students to the bus.',
+    notLoaded: 'The roster is not on this phone yet. Connect to load it.',
+  },
+  manualScan: {
+    board: {
+      title: 'Board {{name}}?',
+      message: 'Record this only if you see them on the bus.',
+      confirm: 'Board without card',
+      saved: '{{name}} boarded',
+    },
+    drop: {
+      title: 'Drop {{name}}?',
+      message: 'Record this only if you saw them get off the bus.',
+      confirm: 'I saw them get off',
+      saved: '{{name}} dropped',
+    },
+  },
+  end: {
+    title: { morning: 'End morning trip', evening: 'End evening trip' },
+    stillOnBus_one: '{{count}} student still on bus',
+    stillOnBus_other: '{{count}} students still on bus',
+    stillOnBusHint:
+      'Find each one, then scan their card or record that you saw them get off.',
+    empty: 'Everyone is off the bus',
+    emptyHint: 'A child without a scan can still be here. Check every seat.',
+    readerPrompt: 'Scan each student as they get off',
+    offline: 'Offline · scans from other phones may be missing',
+    gotOff: 'Got off',
+    lastStep: 'Last step',
+    walkedToBack: 'I walked to the back of the bus',
+    walkedToBackHint: 'I looked on and under every seat',
+    saved: 'Trip ended',
+  },
+} as const;
