@@ -14,6 +14,9 @@ module.exports = {
   preset: '@react-native/jest-preset',
   roots: ['<rootDir>/src', '<rootDir>/tests', '<rootDir>/dev'],
   testMatch: ['**/*.test.ts?(x)'],
+  setupFiles: ['<rootDir>/tests/support/setup-jest.js'],
+  // The first test of a file also loads React Native's lazily required modules.
+  testTimeout: 60_000,
   transform: { '\\.mjs$': 'babel-jest' },
   transformIgnorePatterns: [
     `node_modules/(?!(${TRANSPILED_PACKAGES.join('|')})/)`,
