@@ -1,0 +1,30 @@
+import WifiOff from 'lucide-react-native/icons/wifi-off';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Banner } from '../feedback/Banner';
+
+interface StaleDataBannerProps {
+  isOffline: boolean;
+  onRetry(): unknown;
+}
+
+/** Has no button while offline, because open queries refetch on reconnection. */
+export function StaleDataBanner({
+  isOffline,
+  onRetry,
+}: StaleDataBannerProps): ReactElement {
+  const { t } = useTranslation();
+  return isOffline ? (
+    <Banner
+      tone="warning"
+      icon={WifiOff}
+      message={t('setup.staleData.offline')}
+    />
+  ) : (
+    <Banner
+      tone="warning"
+      message={t('setup.staleData.refreshFailed')}
+      action={{ label: t('common.tryAgain'), onPress: onRetry }}
+    />
+  );
+}

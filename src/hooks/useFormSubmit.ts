@@ -1,0 +1,81 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import type { FieldPath, FieldValues, UseFormReturn } from 'react-hook-form';
+import { useToast } from '../components/feedback/ToastProvider';
+import { getErrorMessage } from '../i18n/error-text';
+import type { ApiErrorCode } from '../services/api/api-error';
+import { useAsyncAction } from './useAsyncAction';
+import { useDiscardConfirmation } from './useDiscardConfirmation';
+
+/** What an RTK Query mutation's trigger resolves to. */
+type MutationResult<Data> =
+  | { data: Data; error?: undefined }
+  | { data?: undefined; error: { code?: string } };
+
+interface FormSubmitOptions<Values extends FieldValues, Data> {
+  sendValues(values: Values): Promise<MutationResult<Data>>;
+  /** The field beside which each code is shown. Other codes set `errorMessage`. */
+  errorFields?: Partial<Record<ApiErrorCode, FieldPath<Values>>>;
+  getSuccessMessage(data: Data): string;
+  /** Replaces the default, which is to go back. */
+  navigateAfterSave?(data: Data): void;
+}
+
+export interface FormSubmission {
+  submitForm(): Promise<void>;
+  isSubmitting: boolean;
+  /** The last failure that belongs to no field. */
+  errorMessage: string | undefined;
+  discardSheet: ReactElement | null;
+}
+
+/** Validates and sends `form`, and asks before its unsaved input is discarded. */
+export function useFormSubmit<Values extends FieldValues, Data>(
+  form: UseFormReturn<Values>,
+  options: FormSubmitOptions<Values, Data>,
+): FormSubmission {
+  const navigation = useNavigation();
+  const showToast = useToast();
+  const { isDirty, errors } = form.formState;
+  const { discardSheet, allowRemoval } = useDiscardConfirmation(isDirty);
+  const { navigateAfterSave = () => navigation.goBack() } = options;
+
+  function showError(error: { code?: string }): void {
+    const message = getErrorMessage(error);
+    const errorFields: Partial<Record<string, FieldPath<Values>>> =
+      options.errorFields ?? {};
+    const fieldName = error.code && errorFields[error.code];
+    if (!navigation.isFocused()) {
+      showToast(message, 'danger');
+    } else if (fieldName) {
+      form.setError(fieldName, { message }, { shouldFocus: true });
+    } else {
+      form.setError('root', { message });
+    }
+  }
+
+  async function saveValues(values: Values): Promise<void> {
+    const result = await options.sendValues(values);
+    if (result.error) {
+      showError(result.error);
+      return;
+    }
+    showToast(options.getSuccessMessage(result.data));
+    // The user can leave the screen while the request is pending.
+    if (navigation.isFocused()) {
+      allowRemoval();
+      navigateAfterSave(result.data);
+    }
+  }
+
+  const { runAction, isRunning } = useAsyncAction(
+    form.handleSubmit(saveValues),
+  );
+
+  return {
+    submitForm: runAction,
+    isSubmitting: isRunning,
+    errorMessage: errors.root?.message,
+    discardSheet,
+  };
+}
