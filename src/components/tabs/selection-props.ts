@@ -7,5 +7,5 @@ export interface SelectionOption<Value extends string> {
 export interface SelectionProps<Value extends string> {
   'aria-label': string;
   value: Value;
-  onChange(value: Value): void;
+  onChange(value: NoInfer<Value>): void;
 }

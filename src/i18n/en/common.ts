@@ -8,6 +8,7 @@ export const common = {
   tryAgain: 'Try again',
   loading: 'Loading',
   loadFailed: 'Could not load this',
+  shareFailed: 'Could not share the file. Try again.',
   clearSearch: 'Clear search',
   showPassword: 'Show password',
   hidePassword: 'Hide password',
