@@ -8,9 +8,10 @@ import { useAsyncAction } from './useAsyncAction';
 import { useDiscardConfirmation } from './useDiscardConfirmation';
 
 /** What an RTK Query mutation's trigger resolves to. */
-type MutationResult<Data> =
-  | { data: Data; error?: undefined }
-  | { data?: undefined; error: { code?: string } };
+interface MutationResult<Data> {
+  data?: Data;
+  error?: { code?: string };
+}
 
 interface FormSubmitOptions<Values extends FieldValues, Data> {
   sendValues(values: Values): Promise<MutationResult<Data>>;
@@ -55,16 +56,16 @@ export function useFormSubmit<Values extends FieldValues, Data>(
   }
 
   async function saveValues(values: Values): Promise<void> {
-    const result = await options.sendValues(values);
-    if (result.error) {
-      showError(result.error);
+    const { data, error = {} } = await options.sendValues(values);
+    if (data === undefined) {
+      showError(error);
       return;
     }
-    showToast(options.getSuccessMessage(result.data));
+    showToast(options.getSuccessMessage(data));
     // The user can leave the screen while the request is pending.
     if (navigation.isFocused()) {
       allowRemoval();
-      navigateAfterSave(result.data);
+      navigateAfterSave(data);
     }
   }
 

@@ -3,7 +3,8 @@ import { SIZES } from '../../themes/geometry';
 import { SkeletonCards } from '../feedback/Skeleton';
 import { StackHeader } from '../headers/StackHeader';
 import { ScrollScreen } from '../layout/ScrollScreen';
-import { QueryContent, type QueryResult } from './QueryContent';
+import type { QueryResult } from './QueryContent';
+import { QueryPlaceholder } from './QueryPlaceholder';
 
 const FIELD_HEIGHTS = [SIZES.control, SIZES.control, SIZES.control];
 
@@ -25,12 +26,10 @@ export function FormLoader<Data>({
   }
   return (
     <ScrollScreen header={<StackHeader title={title} />}>
-      <QueryContent
+      <QueryPlaceholder
         query={query}
         skeleton={<SkeletonCards heights={FIELD_HEIGHTS} />}
-      >
-        {() => null}
-      </QueryContent>
+      />
     </ScrollScreen>
   );
 }

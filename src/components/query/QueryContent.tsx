@@ -1,11 +1,9 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { getErrorMessage } from '../../i18n/error-text';
 import { selectIsOffline } from '../../redux/selectors/session-selectors';
 import { useStoreSelector } from '../../redux/store/hooks';
 import { SPACING } from '../../themes/geometry';
-import { ErrorState } from '../feedback/ErrorState';
-import { SkeletonRows } from '../feedback/Skeleton';
+import { QueryPlaceholder } from './QueryPlaceholder';
 import { StaleDataBanner } from './StaleDataBanner';
 
 /** The members of an RTK Query hook's result that `QueryContent` reads. */
@@ -30,7 +28,7 @@ interface QueryContentProps<Data> {
  */
 export function QueryContent<Data>({
   query,
-  skeleton = <SkeletonRows />,
+  skeleton,
   hasOwnScrollView = false,
   children,
 }: QueryContentProps<Data>): ReactElement {
@@ -43,15 +41,7 @@ export function QueryContent<Data>({
   if (data === undefined) {
     return (
       <View style={[styles.placeholder, hasOwnScrollView && styles.gutters]}>
-        {error ? (
-          <ErrorState
-            message={getErrorMessage(error)}
-            isOffline={isUnreachable}
-            onRetry={refetch}
-          />
-        ) : (
-          skeleton
-        )}
+        <QueryPlaceholder query={query} skeleton={skeleton} />
       </View>
     );
   }

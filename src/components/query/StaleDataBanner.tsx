@@ -2,6 +2,7 @@ import WifiOff from 'lucide-react-native/icons/wifi-off';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Banner } from '../feedback/Banner';
+import { RetryBanner } from './RetryBanner';
 
 interface StaleDataBannerProps {
   isOffline: boolean;
@@ -21,10 +22,9 @@ export function StaleDataBanner({
       message={t('setup.staleData.offline')}
     />
   ) : (
-    <Banner
-      tone="warning"
+    <RetryBanner
       message={t('setup.staleData.refreshFailed')}
-      action={{ label: t('common.tryAgain'), onPress: onRetry }}
+      onRetry={onRetry}
     />
   );
 }

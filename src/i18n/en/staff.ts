@@ -3,7 +3,7 @@ export const staff = {
   search: 'Name or email',
   add: 'Add account',
   disabled: 'Disabled',
-  noBus: 'No bus today',
+  noBus: 'No bus',
   noMatches: 'No account matches',
   noMatchesHint: 'Check the spelling, or try the email.',
   roleHints: {
@@ -13,9 +13,7 @@ export const staff = {
   },
   detail: {
     title: 'Account',
-    edit: 'Edit account',
     buses: 'Buses',
-    assign: 'Assign',
     unassigned: 'Not assigned to a bus',
     unassignedHint: 'An attendant needs a bus to scan cards',
     unassignedAdminHint: 'An admin can choose any bus in Settings',
@@ -33,6 +31,8 @@ export const staff = {
     role: 'Role',
     attendantsOnly:
       'This account is for an attendant. Only a superadmin can add admins.',
+    lastSuperadmin:
+      'You are the only superadmin. Add another before you change your role.',
     password: 'Password',
     passwordHint:
       'At least {{minLength}} characters. Tell it to them yourself; they can change it in Settings.',

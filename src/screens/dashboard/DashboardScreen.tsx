@@ -42,8 +42,9 @@ export function DashboardScreen(): ReactElement {
       <OfflineBanner />
       <UnfinishedTripBanners />
       <QueueBanner />
-      {isAdmin && <AdminOverview />}
-      {tripRef ? <TripOverview tripRef={tripRef} /> : <NoBusState />}
+      {isAdmin && <AdminOverview hasBus={tripRef !== null} />}
+      {tripRef && <TripOverview tripRef={tripRef} />}
+      {!tripRef && !isAdmin && <NoBusState />}
     </ScrollScreen>
   );
 }
