@@ -1,1 +1,58 @@
-export const cards = {} as const;
+export const cards = {
+  heading: 'Card',
+  linkedOn: 'Linked {{date}}',
+  labelledLinkedOn: '{{label}} · linked {{date}}',
+  noCard: 'No card linked',
+  noCardHint: 'They cannot tap on or off a bus',
+  noLabel: 'No label',
+  checking: 'Checking the card…',
+  cardRead: 'Card read',
+  currentCard: 'This is already the student’s card',
+  spareCardHint: 'Use a registered card that no other student has.',
+  link: {
+    action: 'Link card',
+    prompt: 'Tap the card to link',
+    title: 'Link this card?',
+    message: 'From now on it scans as {{fullName}}.',
+    confirm: 'Link this card',
+    saved: 'Card linked',
+  },
+  replace: {
+    action: 'Replace lost card',
+    prompt: 'Tap the new card',
+    title: 'Replace the lost card?',
+    message:
+      'The lost card stops working for good. From now on this one scans as {{fullName}}.',
+    confirm: 'Replace card',
+    saved: 'Card replaced',
+  },
+  retire: {
+    action: 'I have no spare card',
+    title: 'Report this card lost?',
+    message:
+      'It stops working for good, even if it is found. {{fullName}} has no card until you link another.',
+    confirm: 'Report card lost',
+    saved: 'Card reported lost',
+  },
+  unlink: {
+    action: 'Unlink',
+    title: 'Unlink this card?',
+    message:
+      'It no longer scans as {{fullName}}, and you can give it to another student.',
+    confirm: 'Unlink card',
+    saved: 'Card unlinked',
+  },
+  register: {
+    title: 'Register Card',
+    prompt: 'Tap a new card',
+    nextPrompt: 'Tap the next card',
+    readAnother: 'Read a different card',
+    label: 'Label (optional)',
+    labelPlaceholder: 'What is printed on the card',
+    recent: 'Just registered',
+    cardCount_one: '{{count}} card',
+    cardCount_other: '{{count}} cards',
+    unlinked: 'Unlinked',
+    saved: 'Card registered',
+  },
+} as const;

@@ -1,0 +1,56 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { MutationSheet } from '../../components/query/MutationSheet';
+import {
+  useLinkCardMutation,
+  useRetireCardMutation,
+  useUnlinkCardMutation,
+  type Card,
+} from '../../redux/api/cards-api';
+import type { StudentDetail } from '../../redux/api/students-api';
+import { CardSummary } from './CardSummary';
+
+export interface CardChange {
+  action: 'link' | 'replace' | 'unlink' | 'retire';
+  /** The new card for `link` and `replace`, and otherwise the current one. */
+  card: Card;
+}
+
+interface CardChangeSheetProps {
+  change: CardChange;
+  student: StudentDetail;
+  onSuccess?(): void;
+  onClose(): void;
+}
+
+export function CardChangeSheet({
+  change: { action, card },
+  student,
+  ...callbacks
+}: CardChangeSheetProps): ReactElement {
+  const { t } = useTranslation();
+  const [linkCard] = useLinkCardMutation();
+  const [unlinkCard] = useUnlinkCardMutation();
+  const [retireCard] = useRetireCardMutation();
+  const link = { cardId: card.id, studentId: student.id };
+  const sendMutation = {
+    link: () => linkCard(link),
+    replace: () => linkCard({ ...link, retireCurrentCard: true }),
+    unlink: () => unlinkCard(card.id),
+    retire: () => retireCard(card.id),
+  }[action];
+
+  return (
+    <MutationSheet
+      {...callbacks}
+      isDestructive={action === 'unlink' || action === 'retire'}
+      title={t(`cards.${action}.title`)}
+      message={t(`cards.${action}.message`, student)}
+      confirmLabel={t(`cards.${action}.confirm`)}
+      successMessage={t(`cards.${action}.saved`)}
+      sendMutation={sendMutation}
+    >
+      <CardSummary card={card} />
+    </MutationSheet>
+  );
+}

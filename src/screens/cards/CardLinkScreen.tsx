@@ -1,0 +1,99 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../components/buttons/Button';
+import { StackHeader } from '../../components/headers/StackHeader';
+import { Avatar } from '../../components/icons/Avatar';
+import { ScrollScreen } from '../../components/layout/ScrollScreen';
+import { ListGroup } from '../../components/list-items/ListGroup';
+import { ListRow } from '../../components/list-items/ListRow';
+import { OfflineBanner } from '../../components/sync/OfflineBanner';
+import { Typography } from '../../components/text/Typography';
+import { getErrorMessage } from '../../i18n/error-text';
+import { i18n } from '../../i18n/i18n';
+import type { RootScreenProps } from '../../navigation/route-types';
+import { useLazyFindCardQuery, type Card } from '../../redux/api/cards-api';
+import { CardChangeSheet, type CardChange } from './CardChangeSheet';
+import { CardPrompt } from './CardPrompt';
+
+function describeUnavailableCard(card: Card | null, studentId: string): string {
+  if (!card) {
+    return i18n.t('errors.card_not_found');
+  }
+  if (card.status === 'retired') {
+    return i18n.t('errors.card_retired');
+  }
+  return card.studentId === studentId
+    ? i18n.t('cards.currentCard')
+    : i18n.t('errors.card_already_linked');
+}
+
+/** Links a tapped card. If the student has a card, that one is retired as lost. */
+export function CardLinkScreen({
+  navigation,
+  route,
+}: RootScreenProps<'CardLink'>): ReactElement {
+  const { t } = useTranslation();
+  const [findCard] = useLazyFindCardQuery();
+  const [change, setChange] = useState<CardChange | null>(null);
+  const { student } = route.params;
+  const lostCard = student.card;
+  const action = lostCard ? 'replace' : 'link';
+
+  async function checkCard(uid: string): Promise<string | null> {
+    const { data: card = null, error } = await findCard(uid);
+    if (error) {
+      return getErrorMessage(error);
+    }
+    if (card?.status !== 'unlinked') {
+      return describeUnavailableCard(card, student.id);
+    }
+    setChange(openChange => openChange ?? { action, card });
+    return null;
+  }
+
+  function closeScreen(): void {
+    if (navigation.isFocused()) {
+      navigation.goBack();
+    }
+  }
+
+  return (
+    <ScrollScreen
+      header={<StackHeader title={t(`cards.${action}.action`)} />}
+      footer={
+        lostCard && (
+          <Button
+            variant="secondary"
+            label={t('cards.retire.action')}
+            onPress={() => setChange({ action: 'retire', card: lostCard })}
+          />
+        )
+      }
+    >
+      <OfflineBanner message={t('students.form.offline')} />
+      <CardPrompt
+        title={t(`cards.${action}.prompt`)}
+        isEnabled={change === null}
+        checkCard={checkCard}
+      />
+      <ListGroup>
+        <ListRow
+          title={student.fullName}
+          subtitle={t('students.rosterLine', student)}
+          leading={<Avatar name={student.fullName} />}
+        />
+      </ListGroup>
+      <Typography variant="caption" tone="neutral" isCentered>
+        {t('cards.spareCardHint')}
+      </Typography>
+      {change && (
+        <CardChangeSheet
+          change={change}
+          student={student}
+          onSuccess={closeScreen}
+          onClose={() => setChange(null)}
+        />
+      )}
+    </ScrollScreen>
+  );
+}

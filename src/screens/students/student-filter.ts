@@ -1,0 +1,1 @@
+export type StudentFilter = 'all' | 'noCard' | 'inactive';
