@@ -21,7 +21,7 @@ export type RootStackParamList = CardParamList &
     EndTrip: { tripRef: TripRef };
     UnsentScans: undefined;
     PickStudent: { refusedScan: QueuedScan };
-    RawScans: { date: string; busId: string };
+    RawScans: { date: string; busId: string | null };
     Settings: undefined;
     PasswordChange: undefined;
   };

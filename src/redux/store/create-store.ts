@@ -6,7 +6,7 @@ import { getNextBatch } from '../../services/queue/queue-batch';
 import { createQueueProcessor } from '../../services/queue/queue-processor';
 import { createCooldownTracker } from '../../services/scans/cooldown-tracker';
 import { openStateStorage } from '../../services/storage/state-storage';
-import { createSerialExecutor } from '../../utils/serial-executor';
+import { createCoalescingExecutor } from '../../utils/coalescing-executor';
 import { refreshAfterChange } from '../api/refresh-after-change';
 import { serverApi } from '../api/server-api';
 import { selectQueueItems } from '../selectors/queue-selectors';
@@ -75,7 +75,8 @@ export async function createStore(device: DeviceServices): Promise<RootStore> {
       sendBatch: batch => store.dispatch(sendQueueBatch(batch)),
     }),
     cooldownTracker: createCooldownTracker(),
-    runCardCacheRequest: createSerialExecutor(),
+    runProfileRefresh: createCoalescingExecutor(),
+    runCardCacheRefresh: createCoalescingExecutor(),
     async persistState(key) {
       void persistor.flush();
       return stateStorage.waitForWrite(key);

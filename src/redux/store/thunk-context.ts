@@ -1,9 +1,10 @@
+import type { ApiError } from '../../services/api/api-error';
 import type { ServerClient } from '../../services/api/server-client';
 import type { DeviceServices } from '../../services/device/device-services';
 import type { QueueProcessor } from '../../services/queue/queue-processor';
 import type { CooldownTracker } from '../../services/scans/cooldown-tracker';
 import type { StorageKey } from '../../services/storage/state-storage';
-import type { SerialExecutor } from '../../utils/serial-executor';
+import type { CoalescingExecutor } from '../../utils/coalescing-executor';
 
 /** The extra argument of every thunk. Each store has its own. */
 export interface ThunkContext {
@@ -11,8 +12,9 @@ export interface ThunkContext {
   serverClient: ServerClient;
   queueProcessor: QueueProcessor;
   cooldownTracker: CooldownTracker;
-  /** Keeps an older card cache response from replacing a newer one. */
-  runCardCacheRequest: SerialExecutor;
+  /** These keep an older response from replacing a newer one. */
+  runProfileRefresh: CoalescingExecutor<ApiError | null>;
+  runCardCacheRefresh: CoalescingExecutor<ApiError | null>;
   /** Writes all changed state and resolves with whether `key` was stored. */
   persistState(key: StorageKey): Promise<boolean>;
   /** Resolves when a state change satisfies `predicate`, or after `timeoutMs`. */

@@ -5,7 +5,6 @@ import {
 } from '../../services/queue/queue-item';
 import {
   getRiderKey,
-  type DuplicateRead,
   type RiderEvent,
 } from '../../services/scans/scan-records';
 import { isSameTrip } from '../../services/scans/trip-ref';
@@ -28,36 +27,39 @@ import {
 } from './queue-thunks';
 import { createQueuedScan, submitScan } from './scan-thunks';
 
-/** Returns the reads that repeated the same action of the event's rider. */
-function findDuplicateReads(
-  state: RootState,
-  event: RiderEvent,
-): DuplicateRead[] {
-  return selectTripActivity(state, event).duplicateReads.filter(
-    read =>
-      read.originalScanId === event.id ||
-      (read.action === event.action &&
-        getRiderKey(read) === getRiderKey(event)),
-  );
-}
-
-function removeDuplicateReads(event: RiderEvent): Thunk {
-  return (dispatch, getState) => {
-    const reads = findDuplicateReads(getState(), event);
-    dispatch(duplicateReadsRemoved(reads.map(read => read.id)));
-  };
+/** Returns the ids of the reads that repeated the same action of the event's rider. */
+function findDuplicateReadIds(state: RootState, event: RiderEvent): string[] {
+  return selectTripActivity(state, event)
+    .duplicateReads.filter(
+      read =>
+        read.originalScanId === event.id ||
+        (read.action === event.action &&
+          getRiderKey(read) === getRiderKey(event)),
+    )
+    .map(read => read.id);
 }
 
 export function dismissFailedItem(item: QueueItem): Thunk {
-  return dispatch => {
+  return (dispatch, getState) => {
     if (item.kind === 'scan') {
-      dispatch(removeDuplicateReads(item));
+      dispatch(duplicateReadsRemoved(findDuplicateReadIds(getState(), item)));
     }
     dispatch(itemsRemoved([item.id]));
   };
 }
 
-/** Queues a void, unless the server never counted `event`. */
+function submitVoid(scan: RiderEvent): SaveThunk {
+  return (dispatch, getState) =>
+    dispatch(
+      submitItem({
+        ...createItemBase(getState(), scan, getEventTime(getState())),
+        kind: 'void',
+        scanId: scan.id,
+      }),
+    );
+}
+
+/** Queues a void, unless `event` is a failed scan or a read that was never sent. */
 export function undoScan(event: RiderEvent): SaveThunk {
   return async (dispatch, getState) => {
     const state = getState();
@@ -66,17 +68,15 @@ export function undoScan(event: RiderEvent): SaveThunk {
       dispatch(dismissFailedItem(queueItem));
       return null;
     }
-    dispatch(removeDuplicateReads(event));
-    if (event.id in state.scans.ledger.duplicateReadsById) {
-      return null;
+    const readIds = findDuplicateReadIds(state, event);
+    const isDuplicateRead = readIds.includes(event.id);
+    const saveErrorCode = isDuplicateRead
+      ? null
+      : await dispatch(submitVoid(event));
+    if (!saveErrorCode) {
+      dispatch(duplicateReadsRemoved(readIds));
     }
-    return dispatch(
-      submitItem({
-        ...createItemBase(state, event, getEventTime(state)),
-        kind: 'void',
-        scanId: event.id,
-      }),
-    );
+    return saveErrorCode;
   };
 }
 
@@ -109,7 +109,7 @@ export function assignRefusedScan(
       if (saveErrorCode) {
         return saveErrorCode;
       }
-      const readIds = findDuplicateReads(getState(), scan).map(read => read.id);
+      const readIds = findDuplicateReadIds(getState(), scan);
       dispatch(duplicateReadsIdentified({ readIds, studentId }));
       dispatch(itemsRemoved([scan.id]));
     }

@@ -12,17 +12,17 @@ import { cardCacheReceived } from '../slices/card-cache-slice';
 import { dashboardRequestSettled } from '../slices/connection-slice';
 import { reportReceived } from '../slices/ledger-slice';
 import type { Thunk } from '../store/store-types';
-import { refreshOldToken, refreshProfile } from './session-thunks';
+import { refreshProfile } from './session-thunks';
 
 type Dashboard = ApiSchemas['Dashboard'];
 type RefreshThunk = Thunk<Promise<ApiError | null>>;
 
 // A large school's cache does not download within the usual timeout on 2G.
-const CARD_CACHE_TIMEOUT_MS = 60_000;
+const CARD_CACHE_TIMEOUT_MS = 30_000;
 
 function refreshCardCache(): RefreshThunk {
-  return (dispatch, getState, { serverClient, runCardCacheRequest }) =>
-    runCardCacheRequest(async () => {
+  return (dispatch, getState, { serverClient, runCardCacheRefresh }) =>
+    runCardCacheRefresh(async () => {
       const cachedEtag = getState().cardCache.etag;
       const { data, etag, error } = await serverClient.sendRequest<
         ApiSchemas['CardsCache'] | ''
@@ -110,7 +110,6 @@ export function refreshAllData(): RefreshThunk {
     const [dashboardError, cardCacheError] = await Promise.all([
       dispatch(refreshDashboard()),
       dispatch(refreshCardCache()),
-      dispatch(refreshOldToken()),
     ]);
     return dashboardError ?? cardCacheError;
   };

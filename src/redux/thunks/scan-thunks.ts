@@ -10,6 +10,7 @@ import {
 } from '../../services/scans/scan-records';
 import { toTripRef, type TripRef } from '../../services/scans/trip-ref';
 import { selectStudentDirectory } from '../selectors/card-cache-selectors';
+import { selectTripEndedAt } from '../selectors/count-selectors';
 import { selectProfile } from '../selectors/session-selectors';
 import {
   selectCurrentTrip,
@@ -44,7 +45,11 @@ function logReaderEvent(level: LogMessage['level'], message: string): Thunk {
 function getRiderEventTime(state: RootState, input: ScanInput): number {
   const { latestEvents } = selectTripActivity(state, input.tripRef);
   const previousEvent = latestEvents.get(getRiderKey(input.rider));
-  return getEventTime(state, previousEvent?.occurredAt);
+  const tripEndedAt = selectTripEndedAt(state, input.tripRef);
+  return getEventTime(
+    state,
+    Math.max(previousEvent?.occurredAt ?? 0, tripEndedAt ?? 0),
+  );
 }
 
 export function createQueuedScan(

@@ -79,23 +79,7 @@ export function signIn(credentials: {
   };
 }
 
-export function refreshProfile(): Thunk<Promise<ApiError | null>> {
-  return async (dispatch, _getState, { serverClient }) => {
-    const requestedAt = Date.now();
-    const { data, error } = await serverClient.sendRequest<Profile>({
-      method: 'GET',
-      url: '/me',
-    });
-    if (error) {
-      return error;
-    }
-    dispatch(measureClockOffset(data, requestedAt));
-    dispatch(profileReceived(data));
-    return null;
-  };
-}
-
-export function refreshOldToken(): Thunk<Promise<void>> {
+function refreshOldToken(): Thunk<Promise<void>> {
   return async (dispatch, getState, { serverClient }) => {
     const tokenAgeMs = Math.abs(Date.now() - getState().session.tokenIssuedAt);
     if (tokenAgeMs < TOKEN_REFRESH_AGE_MS) {
@@ -109,6 +93,25 @@ export function refreshOldToken(): Thunk<Promise<void>> {
       await dispatch(saveToken(data.token));
     }
   };
+}
+
+/** Reloads the profile, and renews the token once it is a day old. */
+export function refreshProfile(): Thunk<Promise<ApiError | null>> {
+  return (dispatch, _getState, { serverClient, runProfileRefresh }) =>
+    runProfileRefresh(async () => {
+      const requestedAt = Date.now();
+      const { data, error } = await serverClient.sendRequest<Profile>({
+        method: 'GET',
+        url: '/me',
+      });
+      if (error) {
+        return error;
+      }
+      dispatch(measureClockOffset(data, requestedAt));
+      dispatch(profileReceived(data));
+      await dispatch(refreshOldToken());
+      return null;
+    });
 }
 
 /** Removes the token and every cached name. The queue stays. */

@@ -4,6 +4,8 @@ import type { KeyValueStorage } from '../device/device-services';
 
 export const STORAGE_FORMAT_VERSION = 1;
 
+const WRITE_RETRY_DELAY_MS = 5000;
+
 const STORAGE_KEYS = [
   'scans',
   'session',
@@ -22,7 +24,7 @@ export type StorageKey = (typeof STORAGE_KEYS)[number];
  */
 export interface StateStorage {
   getItem(key: string): Promise<PersistedState>;
-  setItem(key: string, state: object): Promise<boolean>;
+  setItem(key: string, state: object): Promise<void>;
   removeItem(key: string): Promise<void>;
   /** Resolves with whether the latest write of `key` succeeded. */
   waitForWrite(key: StorageKey): Promise<boolean>;
@@ -56,20 +58,28 @@ export async function openStateStorage(
   const runSerially = createSerialExecutor();
   const latestWrites = new Map<string, Promise<boolean>>();
 
+  /** Repeats a failed write until it succeeds or a newer one replaces it. */
+  async function writeState(key: string, state: object): Promise<void> {
+    const write = runSerially(() =>
+      storage.setItem(key, JSON.stringify(state)),
+    ).then(
+      () => true,
+      () => false,
+    );
+    latestWrites.set(key, write);
+    if (!(await write)) {
+      setTimeout(() => {
+        if (latestWrites.get(key) === write) {
+          void writeState(key, state);
+        }
+      }, WRITE_RETRY_DELAY_MS);
+    }
+  }
+
   return {
     getItem: async key => storedStates.get(key),
-    setItem(key, state) {
-      // redux-persist mutates `state` while it prepares the next write.
-      const snapshot = { ...state };
-      const write = runSerially(() =>
-        storage.setItem(key, JSON.stringify(snapshot)),
-      ).then(
-        () => true,
-        () => false,
-      );
-      latestWrites.set(key, write);
-      return write;
-    },
+    // The copy is needed because redux-persist mutates `state` between writes.
+    setItem: (key, state) => writeState(key, { ...state }),
     removeItem: key => runSerially(() => storage.removeItem(key)),
     waitForWrite: async key => latestWrites.get(key) ?? true,
   };
