@@ -14,7 +14,7 @@ module.exports = {
   preset: '@react-native/jest-preset',
   roots: ['<rootDir>/src', '<rootDir>/tests', '<rootDir>/dev'],
   testMatch: ['**/*.test.ts?(x)'],
-  setupFiles: ['<rootDir>/tests/support/setup-jest.js'],
+  setupFiles: ['<rootDir>/tests/support/setup-jest.ts'],
   // The first test of a file also loads React Native's lazily required modules.
   testTimeout: 60_000,
   transform: { '\\.mjs$': 'babel-jest' },

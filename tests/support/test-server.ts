@@ -56,6 +56,14 @@ export class TestServer {
     };
   }
 
+  /** Replaces `fields` in the default response of matching routes. */
+  overrideFields(pattern, fields) {
+    return this.overrideRoute(pattern, (_request, getDefaultResponse) => {
+      const { status, body } = getDefaultResponse();
+      return { status, body: { ...body, ...fields } };
+    });
+  }
+
   getRequests(pattern) {
     return this.requests.filter(({ route }) => matchesRoute(pattern, route));
   }
