@@ -34,9 +34,9 @@ async function startReading() {
   return { ...context, subscriber };
 }
 
-async function setAppState(appState) {
+async function setAppState(nextState) {
   const [, listener] = AppState.addEventListener.mock.lastCall;
-  listener(appState);
+  listener(nextState);
   await jest.advanceTimersByTimeAsync(0);
 }
 

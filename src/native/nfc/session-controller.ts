@@ -38,10 +38,10 @@ export function createSessionController(
     }
   }
 
-  AppState.addEventListener('change', appState => {
+  AppState.addEventListener('change', nextState => {
     // The iOS reader sheet itself makes the app inactive.
-    if (appState !== 'inactive') {
-      isInBackground = appState === 'background';
+    if (nextState !== 'inactive') {
+      isInBackground = nextState === 'background';
       updateSession();
     }
   });
