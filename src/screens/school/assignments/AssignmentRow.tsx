@@ -102,7 +102,7 @@ export function AssignmentRow({
           message={t('buses.assignments.endMessage')}
           confirmLabel={t('buses.assignments.endConfirm')}
           successMessage={t('buses.assignments.ended')}
-          sendRequest={() => endAssignment(assignment.id)}
+          sendMutation={() => endAssignment(assignment.id)}
           onClose={() => setIsSheetOpen(false)}
         />
       )}

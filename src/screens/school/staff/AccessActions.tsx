@@ -57,7 +57,7 @@ export function AccessActions({ member }: AccessActionsProps): ReactElement {
           message={t(`staff.${pendingChange}.message`)}
           confirmLabel={t(`staff.${pendingChange}.confirm`)}
           successMessage={t(`staff.${pendingChange}.saved`, { name })}
-          sendRequest={() =>
+          sendMutation={() =>
             updateStaff({ id, active: pendingChange === 'enable' })
           }
           onClose={() => setPendingChange(null)}
