@@ -1,4 +1,4 @@
-import { useRef, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useToast } from '../../components/feedback/ToastProvider';
 import { useCardReader } from '../../hooks/useCardReader';
@@ -8,6 +8,10 @@ import { useStoreDispatch } from '../../redux/store/hooks';
 import { playFeedback } from '../../redux/thunks/feedback-thunks';
 import type { ApiErrorCode } from '../../services/api/api-error';
 import type { NfcReaderStatus } from '../../services/device/nfc-reader';
+import { createCooldownTracker } from '../../services/scans/cooldown-tracker';
+
+// A saved card may still lie on the reader when it restarts, which takes up to 3 s on iOS.
+const COOLDOWN_SECONDS = 5;
 
 // Sending the same UID again cannot succeed after one of these.
 const UID_REFUSAL_CODES: ApiErrorCode[] = [
@@ -36,8 +40,7 @@ export function useCardRegistration(): CardRegistration {
   const [registerCard, request] = useRegisterCardMutation();
   const [uid, setUid] = useState<string | null>(null);
   const [registeredCards, setRegisteredCards] = useState<Card[]>([]);
-  // The card that was just saved or refused may still lie on the reader.
-  const previousUid = useRef<string | null>(null);
+  const [cooldownTracker] = useState(createCooldownTracker);
   const promptMessage = t(
     registeredCards.length > 0
       ? 'cards.register.nextPrompt'
@@ -50,8 +53,9 @@ export function useCardRegistration(): CardRegistration {
   });
 
   function handleCardRead(readUid: string): void {
-    if (readUid !== previousUid.current) {
-      previousUid.current = null;
+    if (!cooldownTracker.registerRead(readUid, COOLDOWN_SECONDS).isIgnored) {
+      // Only a save starts the cool-down, so a discarded card can be read again.
+      cooldownTracker.clearRead(readUid);
       request.reset();
       setUid(readUid);
       dispatch(playFeedback('success'));
@@ -67,7 +71,7 @@ export function useCardRegistration(): CardRegistration {
       label: label.trim() || null,
     });
     if (card || UID_REFUSAL_CODES.some(code => code === error.code)) {
-      previousUid.current = uid;
+      cooldownTracker.registerRead(uid, COOLDOWN_SECONDS);
       setUid(null);
     }
     if (card) {
