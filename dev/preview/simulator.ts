@@ -8,8 +8,8 @@ export interface SimulatorState {
   nfcStatus: NfcReaderStatus;
   /** Whether NFC is on and the open screen accepts cards. */
   isReading: boolean;
-  isScreenAwake: boolean;
   heldCardUid: string | null;
+  isSignInOpen: boolean;
 }
 
 /** Controls the simulated phone. app.html exposes it as `window.simulator`. */
@@ -25,8 +25,8 @@ export interface Simulator {
   setAirplaneMode(isEnabled: boolean): void;
   /** Persists across reloads, except for `paused`. */
   setNfcStatus(status: NfcReaderStatus): void;
-  /** Returns false unless the Sign-in screen is open. */
-  fillLogin(credentials: Credentials): boolean;
+  /** Has no effect unless the Sign-in screen is open. */
+  fillLogin(credentials: Credentials): void;
 }
 
 declare global {

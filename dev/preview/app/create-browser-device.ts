@@ -2,21 +2,20 @@ import { createServerTransport } from '../../../src/services/api/server-transpor
 import type { DeviceServices } from '../../../src/services/device/device-services';
 import type { FakeFeedbackPlayer } from '../../fakes/fake-feedback-player';
 import { FakeNetworkMonitor } from '../../fakes/fake-network-monitor';
-import { FakeNfcReader } from '../../fakes/fake-nfc-reader';
 import { FakeStorage, type StoredValues } from '../../fakes/fake-storage';
 import { FakeWakeLock } from '../../fakes/fake-wake-lock';
 import { addAirplaneMode } from './airplane-mode-transport';
 import { AudioFeedbackPlayer } from './audio-feedback-player';
 import { downloadFile, pickFile } from './browser-files';
+import { BrowserNfcReader } from './browser-nfc-reader';
 import { localStorageValues, localTokenStore } from './browser-storage';
 import { DateDialog } from './DateDialog';
 
 export interface BrowserDevice extends DeviceServices {
-  nfcReader: FakeNfcReader;
+  nfcReader: BrowserNfcReader;
   storage: FakeStorage<StoredValues>;
   networkMonitor: FakeNetworkMonitor;
   feedbackPlayer: FakeFeedbackPlayer;
-  wakeLock: FakeWakeLock;
 }
 
 export function createBrowserDevice(apiUrl: string): BrowserDevice {
@@ -26,7 +25,7 @@ export function createBrowserDevice(apiUrl: string): BrowserDevice {
       createServerTransport(apiUrl),
       networkMonitor,
     ),
-    nfcReader: new FakeNfcReader(),
+    nfcReader: new BrowserNfcReader(),
     storage: new FakeStorage(localStorageValues),
     tokenStore: localTokenStore,
     networkMonitor,

@@ -1,25 +1,16 @@
 import type { Simulator } from '../simulator';
 import type { BrowserDevice } from './create-browser-device';
-import { fillLogin } from './fill-login';
+import { fillLogin, isSignInOpen } from './fill-login';
 
 const AIRPLANE_MODE_KEY = 'simulator:airplaneMode';
-const NFC_STATUS_KEY = 'simulator:nfcStatus';
 const HELD_CARD_INTERVAL_MS = 500;
-
-function restoreSettings({ networkMonitor, nfcReader }: BrowserDevice): void {
-  const isAirplaneMode = localStorage.getItem(AIRPLANE_MODE_KEY) === 'true';
-  networkMonitor.setConnected(!isAirplaneMode);
-
-  const nfcStatus = localStorage.getItem(NFC_STATUS_KEY);
-  if (nfcStatus === 'disabled' || nfcStatus === 'unsupported') {
-    nfcReader.setStatus(nfcStatus);
-  }
-}
 
 export function createSimulator(device: BrowserDevice): Simulator {
   const { networkMonitor, nfcReader } = device;
   let heldCard: { uid: string; intervalId: number } | null = null;
-  restoreSettings(device);
+  networkMonitor.setConnected(
+    localStorage.getItem(AIRPLANE_MODE_KEY) !== 'true',
+  );
 
   function tapCard(uid: string): void {
     nfcReader.tapCard(uid);
@@ -44,8 +35,8 @@ export function createSimulator(device: BrowserDevice): Simulator {
       isAirplaneMode: !networkMonitor.isConnected,
       nfcStatus: nfcReader.status,
       isReading: nfcReader.isReading,
-      isScreenAwake: device.wakeLock.isHeld,
       heldCardUid: heldCard?.uid ?? null,
+      isSignInOpen: isSignInOpen(),
     }),
     tapCard,
     holdCard,
@@ -54,10 +45,7 @@ export function createSimulator(device: BrowserDevice): Simulator {
       localStorage.setItem(AIRPLANE_MODE_KEY, String(isEnabled));
       networkMonitor.setConnected(!isEnabled);
     },
-    setNfcStatus: status => {
-      localStorage.setItem(NFC_STATUS_KEY, status);
-      nfcReader.setStatus(status);
-    },
+    setNfcStatus: status => nfcReader.setStatus(status),
     fillLogin,
   };
 }

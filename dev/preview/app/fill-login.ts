@@ -6,13 +6,14 @@ function fillInput(input: HTMLInputElement, text: string): void {
   input.dispatchEvent(new Event('input', { bubbles: true }));
 }
 
-export function fillLogin({ email, password }: Credentials): boolean {
+export function isSignInOpen(): boolean {
+  return document.querySelector('[aria-label="Sign in"]') !== null;
+}
+
+export function fillLogin({ email, password }: Credentials): void {
   const [emailInput, passwordInput] = document.querySelectorAll('input');
-  const signInButton = document.querySelector('[aria-label="Sign in"]');
-  if (!signInButton || !emailInput || !passwordInput) {
-    return false;
+  if (isSignInOpen() && emailInput && passwordInput) {
+    fillInput(emailInput, email);
+    fillInput(passwordInput, password);
   }
-  fillInput(emailInput, email);
-  fillInput(passwordInput, password);
-  return true;
 }

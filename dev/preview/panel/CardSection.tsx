@@ -27,6 +27,13 @@ const LINKED_CARDS = listLinkedStudents().map<SimulatedCard>(student => ({
   tone: 'success',
 }));
 
+const FEATURED_LINKED_COUNT = 4;
+const FEATURED_CARDS = [
+  ...LINKED_CARDS.slice(0, FEATURED_LINKED_COUNT),
+  ...SPECIAL_CARDS,
+];
+const REMAINING_CARDS = LINKED_CARDS.slice(FEATURED_LINKED_COUNT);
+
 export function CardSection({
   state,
   runCommand,
@@ -77,10 +84,10 @@ export function CardSection({
           {state?.isReading ? 'The app is reading cards' : idleMessage}
         </p>
       </div>
-      <ul className="cards">{SPECIAL_CARDS.map(renderCard)}</ul>
+      <ul className="cards">{FEATURED_CARDS.map(renderCard)}</ul>
       <UidForm onSubmit={tapCard} />
-      <h3>Linked cards of bus {DEFAULT_BUS_NUMBER}</h3>
-      <ul className="cards">{LINKED_CARDS.map(renderCard)}</ul>
+      <h3>More cards of bus {DEFAULT_BUS_NUMBER}</h3>
+      <ul className="cards">{REMAINING_CARDS.map(renderCard)}</ul>
     </section>
   );
 }

@@ -1,4 +1,4 @@
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
 import { describeLogin, listLogins, type TestLogin } from '../../school';
 import type { SimulatorConnection } from './useSimulator';
 
@@ -7,20 +7,16 @@ const LOGINS = listLogins();
 const ROLE_COUNT = 3;
 
 export function LoginSection({
+  state,
   runCommand,
 }: SimulatorConnection): ReactElement {
-  const [hasFailed, setHasFailed] = useState(false);
-
   function renderLogin(login: TestLogin): ReactElement {
     return (
       <button
         key={login.email}
         className="tile"
         title={login.email}
-        onClick={() =>
-          runCommand(simulator => setHasFailed(!simulator.fillLogin(login)))
-        }
-        onBlur={() => setHasFailed(false)}
+        onClick={() => runCommand(simulator => simulator.fillLogin(login))}
       >
         <strong>{login.displayName}</strong>
         <small>{describeLogin(login)}</small>
@@ -32,19 +28,25 @@ export function LoginSection({
     <section>
       <div className="row">
         <h2>Test logins</h2>
-        <p role="status" className={hasFailed ? 'warning' : undefined}>
-          {hasFailed ? 'Sign out in the app first' : 'Fills in the form'}
+        <p>
+          {state?.isSignInOpen
+            ? 'Fills in the form'
+            : 'Sign out to use another'}
         </p>
       </div>
-      <div className="logins">
-        {LOGINS.slice(0, ROLE_COUNT).map(renderLogin)}
-      </div>
-      <details>
-        <summary>Other logins</summary>
-        <div className="logins">
-          {LOGINS.slice(ROLE_COUNT).map(renderLogin)}
-        </div>
-      </details>
+      {state?.isSignInOpen && (
+        <>
+          <div className="logins">
+            {LOGINS.slice(0, ROLE_COUNT).map(renderLogin)}
+          </div>
+          <details>
+            <summary>Other logins</summary>
+            <div className="logins">
+              {LOGINS.slice(ROLE_COUNT).map(renderLogin)}
+            </div>
+          </details>
+        </>
+      )}
     </section>
   );
 }

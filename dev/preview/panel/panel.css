@@ -13,7 +13,7 @@ body {
 }
 
 .preview {
-  --bezel-width: 10px;
+  --bezel-width: 8px;
   --phone-height: min(844px + 2 * var(--bezel-width), 100dvh - 32px);
 
   display: flex;
@@ -30,11 +30,11 @@ body {
   width: calc(390px + 2 * var(--bezel-width));
   height: var(--phone-height);
   overflow: hidden;
-  border: var(--bezel-width) solid #0b0c0b;
+  border: var(--bezel-width) solid #454e49;
   border-radius: 52px;
   background: #000;
   box-shadow:
-    0 0 0 2px #4b544f,
+    0 0 0 1px #6b766f,
     0 24px 60px rgb(0 0 0 / 45%);
 
   iframe {
