@@ -1,15 +1,7 @@
-import asyncio
-from collections import Counter
-from datetime import UTC, datetime, timedelta
-from uuid import uuid4
-
 import pytest
 
-from tapaboard.models import Assignment, BusMembership, Card, CardLink, InactivePeriod, Scan, SchoolSettings, Staff, StaffSession, TripCompletion
-from tests.factories import PASSWORD, TODAY, TOMORROW, YESTERDAY, build_scan, build_trip_completion, offset_now
-from tests.support.clients import get_error
-
 from tapaboard.middleware import MAX_BODY_BYTES
+from tests.support.clients import get_error
 from tests.support.settings import ALLOWED_ORIGIN
 
 JSON_CONTENT = {"Content-Type": "application/json"}
@@ -53,7 +45,9 @@ async def test_unhandled_exception_is_an_error_response_that_a_browser_may_read(
         pytest.param({}, 2, id="chunked"),
     ],
 )
-async def test_oversized_body_is_refused_before_it_is_read_whole(client, headers, expected_chunk_count):
+async def test_oversized_body_is_refused_before_it_is_read_whole(
+    client, headers, expected_chunk_count
+):
     chunk_count = 0
 
     async def generate_body():
@@ -62,7 +56,9 @@ async def test_oversized_body_is_refused_before_it_is_read_whole(client, headers
             chunk_count += 1
             yield b" " * MAX_BODY_BYTES
 
-    response = await client.post("/auth/sign-in", content=generate_body(), headers=JSON_CONTENT | headers)
+    response = await client.post(
+        "/auth/sign-in", content=generate_body(), headers=JSON_CONTENT | headers
+    )
 
     assert get_error(response) == (413, "payload_too_large")
     assert chunk_count == expected_chunk_count
@@ -78,7 +74,9 @@ async def test_large_response_is_compressed(client):
     assert response.headers["Content-Encoding"] == "gzip"
 
 
-@pytest.mark.parametrize(("origin", "expected_status"), [(ALLOWED_ORIGIN, 200), ("https://other.example.org", 400)])
+@pytest.mark.parametrize(
+    ("origin", "expected_status"), [(ALLOWED_ORIGIN, 200), ("https://other.example.org", 400)]
+)
 async def test_preflight_allows_only_the_configured_origins(client, origin, expected_status):
     headers = {
         "Origin": origin,

@@ -1,6 +1,3 @@
-import re
-import json
-
 import pytest
 
 from tapaboard.api import Api

@@ -1,8 +1,9 @@
 """The PostgreSQL connection pool."""
 
 import asyncio
-from collections.abc import Awaitable, Callable
-from typing import TypeVar
+from collections.abc import AsyncIterator, Awaitable, Callable
+from contextlib import asynccontextmanager
+from typing import Final, TypeVar
 
 from pydantic_core import to_json
 from sqlalchemy import exc
@@ -11,6 +12,7 @@ from sqlalchemy.ext.asyncio import AsyncConnection, AsyncSession, create_async_e
 POOL_SIZE = 10
 # Shorter than the app's request timeout of 8 s, so that the app receives the 503.
 CONNECTION_TIMEOUT_SECONDS = 5
+_ISOLATION_LEVEL: Final = "READ COMMITTED"
 # Failed connection or login, missing database, exhausted resources, closed database, restart.
 _UNAVAILABLE_SQLSTATE_CLASSES = ("08", "28", "3D", "53", "55", "57")
 
@@ -38,7 +40,7 @@ class Database:
             hide_parameters=True,
             json_serializer=lambda value: to_json(value).decode(),
         )
-        self._transactional_engine = self.engine.execution_options(isolation_level="READ COMMITTED")
+        self._transactional_engine = self.engine.execution_options(isolation_level=_ISOLATION_LEVEL)
 
     def open_session(self) -> AsyncSession:
         """Return an ORM session, whose changes are rolled back unless the caller commits."""
@@ -50,6 +52,15 @@ class Database:
 
     async def close(self) -> None:
         await self.engine.dispose()
+
+
+@asynccontextmanager
+async def begin_transaction(connection: AsyncConnection) -> AsyncIterator[AsyncSession]:
+    """Take `connection` out of autocommit, and commit the session's work when the block ends."""
+    await connection.commit()  # Ends SQLAlchemy's implicit transaction; sends nothing.
+    await connection.execution_options(isolation_level=_ISOLATION_LEVEL)
+    async with AsyncSession(connection) as session, session.begin():
+        yield session
 
 
 def is_database_unavailable(error: BaseException) -> bool:

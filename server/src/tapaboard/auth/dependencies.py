@@ -2,26 +2,33 @@
 
 from http import HTTPStatus
 from typing import Annotated
+from uuid import UUID
 
 from fastapi import Depends
 from fastapi.security import HTTPAuthorizationCredentials, HTTPBearer
 
 from tapaboard.auth.sessions import Caller, authenticate_session
-from tapaboard.auth.tokens import InvalidTokenError
+from tapaboard.auth.tokens import InvalidTokenError, TokenCodec
 from tapaboard.dependencies import ResourcesDep
 from tapaboard.enums import Role
 from tapaboard.error_codes import ErrorCode
 from tapaboard.errors import ApiError
 
-_Credentials = Annotated[HTTPAuthorizationCredentials | None, Depends(HTTPBearer(auto_error=False))]
+CredentialsDep = Annotated[
+    HTTPAuthorizationCredentials | None, Depends(HTTPBearer(auto_error=False))
+]
 
 
-async def authenticate_request(credentials: _Credentials, resources: ResourcesDep) -> Caller:
+def read_session_id(credentials: HTTPAuthorizationCredentials | None, codec: TokenCodec) -> UUID:
     if credentials is None:
         raise InvalidTokenError("Authorization header has no bearer token")
-    claims = resources.token_codec.decode_token(credentials.credentials)
+    return codec.decode_token(credentials.credentials).session_id
+
+
+async def authenticate_request(credentials: CredentialsDep, resources: ResourcesDep) -> Caller:
+    session_id = read_session_id(credentials, resources.token_codec)
     async with resources.database.open_autocommit_connection() as connection:
-        return await authenticate_session(connection, session_id=claims.session_id)
+        return await authenticate_session(connection, session_id=session_id)
 
 
 CallerDep = Annotated[Caller, Depends(authenticate_request)]

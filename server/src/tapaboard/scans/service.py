@@ -1,39 +1,38 @@
 """Records scans, each id exactly once."""
 
 from collections.abc import Sequence
-from datetime import date
 from http import HTTPStatus
 from uuid import UUID
 
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from tapaboard.auth.sessions import Caller
-from tapaboard.database import Database
+from tapaboard.database import begin_transaction
 from tapaboard.enums import ScanStatus
 from tapaboard.error_codes import ErrorCode
 from tapaboard.errors import ApiError
 from tapaboard.scans.authorization import check_service_date
+from tapaboard.scans.context import UploadContext
 from tapaboard.scans.evaluation import EvaluatedScan, evaluate_scans
 from tapaboard.scans.schemas import Scan, ScanRequest
 from tapaboard.scans.storage import insert_scans, load_scans, lock_students
 
 
-async def record_scans(
-    database: Database, *, caller: Caller, requests: Sequence[ScanRequest], today: date
-) -> list[Scan]:
+async def record_scans(context: UploadContext, requests: Sequence[ScanRequest]) -> list[Scan]:
     """Commit all of `requests` or none, and return the stored scan for each, in request order."""
+    today = context.clock.get_today()
     first_requests: dict[UUID, ScanRequest] = {}
     for request in requests:
         check_service_date(request.service_date, today=today)
         first_requests.setdefault(request.id, request)
+    scans = await evaluate_scans(
+        context.connection, caller=context.caller, requests=[*first_requests.values()]
+    )
 
-    async with database.open_autocommit_connection() as connection:
-        scans = await evaluate_scans(connection, caller=caller, requests=[*first_requests.values()])
-        # The usual request is one scan without a conflict, and one INSERT needs no transaction.
-        if len(requests) == 1 and (inserted := await insert_scans(connection, scans)):
-            return list(inserted.values())
+    # The usual request is one scan without a conflict, and one INSERT needs no transaction.
+    if len(requests) == 1 and (inserted := await insert_scans(context.connection, scans)):
+        return list(inserted.values())
 
-    async with database.open_session() as session, session.begin():
+    async with begin_transaction(context.connection) as session:
         stored = await _store_scans(session, scans)
         for request in requests:
             _check_same_bus(request, stored[request.id])
