@@ -4,7 +4,7 @@ import pytest
 
 
 async def upload_file(user, path, content, **params):
-    return await user.post(path, files={"file": ("spring.csv", content)}, params=params)
+    return await user.post(path, files={"file": ("spring%20order.csv", content)}, params=params)
 
 
 @pytest.fixture

@@ -50,7 +50,7 @@ async def test_import_records_a_job(import_cards, superadmin, factory):
     job_count = await factory.count_rows(
         ImportJob,
         kind="cards",
-        file_name="spring.csv",
+        file_name="spring order.csv",
         rows_total=5,
         created_count=4,
         skipped_count=1,

@@ -13,7 +13,7 @@ FILES = {
     "Windows-1252": CLEAN_TEXT.encode("cp1252"),
     "semicolons": f"uid;label\n5A3C9E21;{LABEL}\n".encode(),
     "tabs": f"uid\tlabel\n5A3C9E21\t{LABEL}\n".encode(),
-    "separator hint": f"sep=;\nuid;label\n5A3C9E21;{LABEL}\n".encode(),
+    "delimiter hint": f"sep=;\nuid;label\n5A3C9E21;{LABEL}\n".encode(),
     "CRLF": CLEAN_TEXT.replace("\n", "\r\n").encode(),
     "CR": CLEAN_TEXT.replace("\n", "\r").encode(),
     "no final line ending": CLEAN_TEXT.rstrip().encode(),
@@ -41,6 +41,12 @@ async def test_row_numbers_match_the_spreadsheet(import_cards):
     rows = (await import_cards(content)).json()["rows"]
 
     assert [row["rowNumber"] for row in rows] == [4, 6]
+
+
+async def test_delimiter_hint_is_not_numbered(import_cards):
+    [row] = (await import_cards(b"sep=;\r\nuid;label\r\n5A3C9E21;")).json()["rows"]
+
+    assert row["rowNumber"] == 2
 
 
 async def test_decomposed_accents_are_composed(import_cards):

@@ -60,6 +60,10 @@ async def test_reformatted_bus_number_matches_the_bus(import_students, factory, 
     assert (result["rows"][0]["bus"], result["newBuses"]) == (stored, [])
 
 
+async def test_new_bus_number_loses_its_zero_fraction(import_students):
+    assert (await import_students(HEADER + "1,Ana,3.0,")).json()["newBuses"] == ["3"]
+
+
 @pytest.mark.usefixtures("student")
 async def test_identical_row_is_unchanged(import_students):
     result = (await import_students(HEADER + "00417,José Peña,12,")).json()
@@ -119,6 +123,10 @@ async def test_repeated_roster_number_is_a_duplicate(import_students):
         ("417,José Peña,3,", "roster_ref_altered"),
         ("417.0,José Peña,3,", "roster_ref_altered"),
         ("2.03E+11,Ana,3,", "roster_ref_altered"),
+        ("10417.0,Ana,3,", "roster_ref_altered"),
+        ('"10,417",Ana,3,', "roster_ref_altered"),
+        ("00 417,José Peña,3,", "roster_ref_altered"),
+        ("\uff14\uff11\uff17,José Peña,3,", "roster_ref_altered"),
         ("1,,3,", "full_name_missing"),
         ("1," + "a" * 121 + ",3,", "full_name_too_long"),
         ("1,Ana", "bus_missing"),

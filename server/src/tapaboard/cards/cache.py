@@ -1,44 +1,63 @@
-"""The card cache that phones download."""
+"""The card cache that phones download.
 
+Every phone refetches it after a change. PostgreSQL builds the JSON, because serializing a large
+school in Python would block the event loop, and with it the scans.
+"""
+
+from collections.abc import Sequence
 from datetime import date
+from typing import Any
 
-from sqlalchemy import and_, func, select
+from sqlalchemy import ColumnElement, SQLColumnExpression, Text, and_, bindparam, cast, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from tapaboard.assignments.service import list_assignments
 from tapaboard.auth.sessions import Caller
-from tapaboard.buses.queries import list_buses
+from tapaboard.buses.queries import build_natural_order
 from tapaboard.cards.queries import HELD_CARDS
-from tapaboard.cards.schemas import CachedStudent, CardsCache
-from tapaboard.models import BusMembership, Card, Student
+from tapaboard.cards.schemas import CardsCache
+from tapaboard.models import Bus, BusMembership, Card, Student
 
 
-async def build_cards_cache(session: AsyncSession, *, caller: Caller, today: date) -> CardsCache:
-    """Every list has a fixed order, so that equal data gives an equal ETag."""
+def _build_json_array(
+    item: SQLColumnExpression[Any], *, order_by: Sequence[SQLColumnExpression[Any]]
+) -> ColumnElement[Any]:
+    """The fixed order makes equal data give an equal ETag."""
+    return func.to_json(func.array(select(item).order_by(*order_by).scalar_subquery()))
+
+
+_students = (
+    select(
+        Student.id,
+        Student.roster_ref.label("rosterRef"),
+        Student.full_name.label("fullName"),
+        # Until the start date of a scheduled move, the student still rides the previous bus.
+        func.coalesce(BusMembership.bus_id, Student.bus_id).label("busId"),
+        HELD_CARDS.c.card_uid.label("cardUid"),
+    )
+    .select_from(Student)
+    .outerjoin(HELD_CARDS)
+    .outerjoin(
+        BusMembership,
+        and_(BusMembership.student_id == Student.id, BusMembership.covers_date(bindparam("today"))),
+    )
+    .where(Student.active)
+    .subquery()
+)
+_retired_cards = select(Card.uid).where(Card.retired_at.is_not(None)).subquery()
+_buses = select(Bus.id, Bus.number, Bus.route_name.label("routeName"), Bus.active).subquery()
+_cache = select(
+    _build_json_array(_students.table_valued(), order_by=[_students.c.id]).label("students"),
+    _build_json_array(_retired_cards.c.uid, order_by=[_retired_cards.c.uid]).label("retiredUids"),
+    _build_json_array(_buses.table_valued(), order_by=build_natural_order(_buses.c.number)).label(
+        "buses"
+    ),
+).subquery()
+_SELECT_CACHE_JSON = select(cast(func.to_json(_cache.table_valued()), Text))
+
+
+async def build_cache_json(session: AsyncSession, *, caller: Caller, today: date) -> str:
+    """Return a serialized CardsCache."""
     if not caller.is_admin and not await list_assignments(session, today=today, staff_id=caller.id):
-        return CardsCache(students=[], retired_uids=[], buses=[])
-    retired_uids = await session.scalars(
-        select(Card.uid).where(Card.retired_at.is_not(None)).order_by(Card.uid)
-    )
-    return CardsCache(
-        students=await _list_active_students(session, today=today),
-        retired_uids=list(retired_uids),
-        buses=await list_buses(session),
-    )
-
-
-async def _list_active_students(session: AsyncSession, *, today: date) -> list[CachedStudent]:
-    # Until the start date of a scheduled move, the student still rides the previous bus.
-    bus_id = func.coalesce(BusMembership.bus_id, Student.bus_id).label("bus_id")
-    rows = await session.execute(
-        select(Student.id, Student.roster_ref, Student.full_name, bus_id, HELD_CARDS.c.card_uid)
-        .select_from(Student)
-        .outerjoin(HELD_CARDS)
-        .outerjoin(
-            BusMembership,
-            and_(BusMembership.student_id == Student.id, BusMembership.covers_date(today)),
-        )
-        .where(Student.active)
-        .order_by(Student.id)
-    )
-    return [CachedStudent.model_validate(row) for row in rows]
+        return CardsCache(students=[], retired_uids=[], buses=[]).model_dump_json()
+    return (await session.execute(_SELECT_CACHE_JSON, {"today": today})).scalar_one()

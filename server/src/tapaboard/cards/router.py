@@ -7,7 +7,7 @@ from fastapi import APIRouter, BackgroundTasks, Depends, Header, Path, Response
 
 from tapaboard.auth.dependencies import CallerDep, SuperadminDep, require_admin
 from tapaboard.cards import service
-from tapaboard.cards.cache import build_cards_cache
+from tapaboard.cards.cache import build_cache_json
 from tapaboard.cards.schemas import Card, CardCreate, CardLinkCreate, CardList, CardsCache, UidText
 from tapaboard.dependencies import ClockDep, PublisherDep, SessionDep
 
@@ -26,8 +26,8 @@ async def get_cards_cache(
     if_none_match: Annotated[str, Header()] = "",
 ) -> Response:
     """The cache is empty for an attendant who has no current or future assignment."""
-    cache = await build_cards_cache(session, caller=caller, today=clock.get_today())
-    content = cache.model_dump_json().encode()
+    cache_json = await build_cache_json(session, caller=caller, today=clock.get_today())
+    content = cache_json.encode()
     digest = sha256(content).hexdigest()
     # The tag is weak because it stands for both the compressed and the plain body.
     headers = {"ETag": f'W/"{digest}"'}

@@ -2,9 +2,9 @@
 
 from collections.abc import Callable, Collection, Sequence
 from functools import partial
-from uuid import UUID
+from uuid import UUID, uuid4
 
-from sqlalchemy import insert, select
+from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from tapaboard.cards.queries import IS_LINK_OPEN
@@ -18,6 +18,7 @@ from tapaboard.imports.schemas import CardImportOptions, CardImportResult
 from tapaboard.imports.stored_students import load_students_by_ref
 from tapaboard.imports.uid_formats import UidFormat, convert_uid, detect_uid_format
 from tapaboard.models import Card, CardLink
+from tapaboard.students.bulk_insert import insert_rows
 from tapaboard.students.roster_lock import lock_roster
 
 
@@ -37,7 +38,7 @@ async def import_cards(
         plan.add_row(row)
 
     new_cards = plan.new_cards_by_uid.values()
-    if new_cards and not options.dry_run:
+    if not options.dry_run:
         await _save_cards(session, new_cards, staff_id=staff_id)
     return CardImportResult(
         rows_total=len(rows),
@@ -62,16 +63,14 @@ def _select_uid_parser(
 
 
 async def _save_cards(session: AsyncSession, cards: Collection[NewCard], *, staff_id: UUID) -> None:
-    await session.execute(
-        # Without render_nulls, rows with and without a label would be sent in separate batches.
-        insert(Card).execution_options(render_nulls=True),
-        [
-            {"id": card.id, "uid": card.uid, "label": card.label, "registered_by": staff_id}
-            for card in cards
-        ],
-    )
-    links = [
-        {"card_id": card.id, "student_id": card.student_id} for card in cards if card.student_id
+    card_rows = [
+        {"id": card.id, "uid": card.uid, "label": card.label, "registered_by": staff_id}
+        for card in cards
     ]
-    if links:
-        await session.execute(insert(CardLink), links)
+    link_rows = [
+        {"id": uuid4(), "card_id": card.id, "student_id": card.student_id}
+        for card in cards
+        if card.student_id
+    ]
+    await insert_rows(session, Card, card_rows)
+    await insert_rows(session, CardLink, link_rows)

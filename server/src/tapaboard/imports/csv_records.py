@@ -18,7 +18,11 @@ _ENCODINGS = ["utf_8", "utf_16", "cp1252"]
 _WORKBOOK_SIGNATURES = (b"PK\x03\x04", b"\xd0\xcf\x11\xe0")
 # The strict parser refuses spaces between a closing quote and the delimiter.
 _QUOTED_CELL_WITH_PADDING = re.compile(r'("[^"]*")(?: +(?=[,;\t\r\n]|$))?')
-_INVISIBLE_CHARACTERS = re.compile("[\x1a\u200b\u200e\u200f\u202a-\u202e\u2060\ufeff]")
+_INVISIBLE_CHARACTERS = re.compile(
+    "[\x01-\x08\x0e-\x1b\u200b\u200e\u200f\u202a-\u202e\u2060\ufeff]"
+)
+# Excel hides this first line, so it must not count as a row.
+_DELIMITER_HINT = re.compile(r"\Asep=.(\r\n?|\n)")
 # Exporters write ="00417" so that a spreadsheet keeps the leading zeros.
 _TEXT_FORMULA = re.compile(r'="([^"]*)"')
 
@@ -41,7 +45,7 @@ def decode_file(content: bytes) -> str:
     if match is None or "\0" in str(match):
         raise ImportFileError(ErrorCode.FILE_UNREADABLE, "file is not text; save it as CSV UTF-8")
     text = unicodedata.normalize("NFC", _INVISIBLE_CHARACTERS.sub("", str(match)))
-    return _QUOTED_CELL_WITH_PADDING.sub(r"\1", text)
+    return _QUOTED_CELL_WITH_PADDING.sub(r"\1", _DELIMITER_HINT.sub("", text))
 
 
 def parse_records(text: str, *, delimiter: str, strict: bool) -> Iterator[CsvRecord]:

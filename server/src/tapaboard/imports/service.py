@@ -1,5 +1,6 @@
 """The steps that both imports share: reading the upload and recording the job."""
 
+from urllib.parse import unquote
 from uuid import UUID
 
 from fastapi import UploadFile
@@ -22,7 +23,8 @@ async def read_upload(file: UploadFile, columns: CsvColumns) -> list[CsvRow]:
 def build_import_job(
     result: ImportResult[RowT], *, kind: ImportKind, file: UploadFile, staff_id: UUID
 ) -> ImportJob:
-    printable_name = "".join(filter(str.isprintable, file.filename or ""))
+    # React Native percent-encodes the file name.
+    printable_name = "".join(filter(str.isprintable, unquote(file.filename or "")))
     return ImportJob(
         kind=kind,
         file_name=printable_name[:MAX_FILE_NAME_LENGTH],

@@ -4,7 +4,7 @@ from collections import Counter
 from collections.abc import Mapping, Sequence
 from datetime import date
 
-from sqlalchemy import insert, update
+from sqlalchemy import update
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from tapaboard.buses.queries import list_buses
@@ -17,7 +17,9 @@ from tapaboard.imports.schemas import (
 )
 from tapaboard.imports.stored_students import StoredStudent, load_students_by_ref
 from tapaboard.imports.student_plan import StudentImportPlan
+from tapaboard.json_table import build_json_table
 from tapaboard.models import Bus, Student
+from tapaboard.students.bulk_insert import insert_rows
 from tapaboard.students.memberships import (
     Enrollment,
     RosterChanges,
@@ -25,6 +27,15 @@ from tapaboard.students.memberships import (
     save_roster_changes,
 )
 from tapaboard.students.roster_lock import lock_roster
+
+_updates = build_json_table(
+    "updates", Student.id, Student.full_name, Student.bus_id, Student.active
+)
+_UPDATE_STUDENTS = (
+    update(Student)
+    .where(Student.id == _updates.c.id)
+    .values(full_name=_updates.c.full_name, bus_id=_updates.c.bus_id, active=_updates.c.active)
+)
 
 
 async def import_students(
@@ -44,7 +55,7 @@ async def import_students(
     await check_history_preserved(session, roster_changes, start_date=start_date, today=today)
 
     if not options.dry_run:
-        session.add_all(Bus(**bus.model_dump(by_alias=False)) for bus in plan.new_buses)
+        await insert_rows(session, Bus, [bus.model_dump(by_alias=False) for bus in plan.new_buses])
         await _save_students(session, changed_students, students_by_ref)
         await save_roster_changes(session, roster_changes, start_date=start_date, today=today)
     return _build_result(plan, missing_students)
@@ -70,10 +81,12 @@ async def _save_students(
     students_by_ref: Mapping[str, StoredStudent],
 ) -> None:
     values = [student._asdict() for student in students]
-    if inserts := [row for row in values if row["roster_ref"] not in students_by_ref]:
-        await session.execute(insert(Student), inserts)
-    if updates := [row for row in values if row["roster_ref"] in students_by_ref]:
-        await session.execute(update(Student), updates)
+    await insert_rows(
+        session, Student, [row for row in values if row["roster_ref"] not in students_by_ref]
+    )
+    connection = await session.connection()
+    updates = [row for row in values if row["roster_ref"] in students_by_ref]
+    await connection.execute(_UPDATE_STUDENTS, {"updates": updates})
 
 
 def _build_result(

@@ -1,14 +1,13 @@
 """Decides what each row of a student file does, without touching the database."""
 
-import re
 from collections.abc import Mapping, Sequence
 from uuid import uuid4
 
 from tapaboard.buses.schemas import MAX_BUS_NUMBER_LENGTH, MAX_ROUTE_NAME_LENGTH
-from tapaboard.cards.uid import SCIENTIFIC_NOTATION_PATTERN
 from tapaboard.error_codes import ErrorCode
 from tapaboard.imports.csv_reader import CsvColumns, CsvRow
 from tapaboard.imports.errors import ImportFileError
+from tapaboard.imports.identifiers import fold_identifier, is_formatted_number, remove_zero_fraction
 from tapaboard.imports.schemas import ImportReasonCode, StudentImportChange, StudentImportRow
 from tapaboard.imports.stored_students import StoredStudent
 from tapaboard.schemas import Bus
@@ -25,7 +24,6 @@ _UNIDENTIFIED_REASON_CODES = frozenset(
         ImportReasonCode.ROSTER_REF_ALTERED,
     }
 )
-_NUMBER_FORMATTING = re.compile(r"^'?0*|[.,]0{1,2}$")
 
 
 class StudentImportPlan:
@@ -41,10 +39,10 @@ class StudentImportPlan:
         self._students_by_ref = students_by_ref
         self._stored_bus_numbers = {bus.id: bus.number for bus in buses}
         self._buses_by_number = {bus.number: bus for bus in buses}
-        self._buses_by_key = {_fold_identifier(bus.number): bus for bus in buses}
+        self._buses_by_key = {fold_identifier(bus.number): bus for bus in buses}
         listed_refs = {row.values["roster_ref"] for row in csv_rows}
         self._unlisted_refs = [ref for ref in students_by_ref if ref not in listed_refs]
-        self._unlisted_ref_keys = {_fold_identifier(ref) for ref in self._unlisted_refs}
+        self._unlisted_ref_keys = {fold_identifier(ref) for ref in self._unlisted_refs}
         self._accepted_refs: set[str] = set()
 
         self.new_buses: list[Bus] = []
@@ -92,8 +90,8 @@ class StudentImportPlan:
             return ImportReasonCode.REPEATED_IN_FILE
         # A spreadsheet turns 00417 into 417, and importing that would add the student twice.
         if roster_ref not in self._students_by_ref and (
-            _fold_identifier(roster_ref) in self._unlisted_ref_keys
-            or SCIENTIFIC_NOTATION_PATTERN.fullmatch(roster_ref.upper())
+            fold_identifier(roster_ref) in self._unlisted_ref_keys
+            or is_formatted_number(roster_ref)
         ):
             return ImportReasonCode.ROSTER_REF_ALTERED
         return None
@@ -110,14 +108,14 @@ class StudentImportPlan:
         return None
 
     def _find_bus(self, number: str) -> Bus | None:
-        return self._buses_by_number.get(number) or self._buses_by_key.get(_fold_identifier(number))
+        return self._buses_by_number.get(number) or self._buses_by_key.get(fold_identifier(number))
 
     def _find_or_add_bus(self, row: StudentImportRow) -> Bus:
         """A new bus takes the first route name listed for it. A stored bus keeps its own."""
         bus = self._find_bus(row.bus)
         if bus is None:
-            bus = Bus(id=uuid4(), number=row.bus, route_name="", active=True)
-            self._buses_by_key[_fold_identifier(bus.number)] = bus
+            bus = Bus(id=uuid4(), number=remove_zero_fraction(row.bus), route_name="", active=True)
+            self._buses_by_key[fold_identifier(bus.number)] = bus
             self.new_buses.append(bus)
         if bus.id not in self._stored_bus_numbers:
             bus.route_name = bus.route_name or row.route_name or ""
@@ -152,8 +150,3 @@ def _validate_full_name(full_name: str) -> ImportReasonCode | None:
     if len(full_name) > MAX_FULL_NAME_LENGTH:
         return ImportReasonCode.FULL_NAME_TOO_LONG
     return None
-
-
-def _fold_identifier(identifier: str) -> str:
-    """Remove the differences that spreadsheets and retyping cause: 07, 7 and 7.0 give one key."""
-    return _NUMBER_FORMATTING.sub("", identifier).casefold()

@@ -5,14 +5,15 @@ from dataclasses import dataclass, field
 from datetime import UTC, date, datetime, timedelta
 from http import HTTPStatus
 from typing import NamedTuple
-from uuid import UUID
+from uuid import UUID, uuid4
 
-from sqlalchemy import ColumnElement, and_, delete, exists, insert, select, update
+from sqlalchemy import ColumnElement, and_, delete, exists, select, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from tapaboard.error_codes import ErrorCode
 from tapaboard.errors import ApiError
 from tapaboard.models import BusMembership, InactivePeriod, Scan
+from tapaboard.students.bulk_insert import insert_rows
 
 
 class Enrollment(NamedTuple):
@@ -71,10 +72,11 @@ async def save_roster_changes(
     now = datetime.now(UTC)
     if changes.deactivated:
         await _end_memberships(session, changes.deactivated, from_date=today)
-        await session.execute(
-            insert(InactivePeriod),
-            [{"student_id": student_id, "started_at": now} for student_id in changes.deactivated],
-        )
+        periods = [
+            {"id": uuid4(), "student_id": student_id, "started_at": now}
+            for student_id in changes.deactivated
+        ]
+        await insert_rows(session, InactivePeriod, periods)
     if changes.reactivated:
         await session.execute(
             update(InactivePeriod)
@@ -84,14 +86,11 @@ async def save_roster_changes(
         )
     if transfers := changes.moved | changes.reactivated:
         await _end_memberships(session, transfers, from_date=start_date)
-    if new_memberships := changes.added | transfers:
-        await session.execute(
-            insert(BusMembership),
-            [
-                {"student_id": student_id, "bus_id": bus_id, "start_date": start_date}
-                for student_id, bus_id in new_memberships.items()
-            ],
-        )
+    memberships = [
+        {"id": uuid4(), "student_id": student_id, "bus_id": bus_id, "start_date": start_date}
+        for student_id, bus_id in (changes.added | transfers).items()
+    ]
+    await insert_rows(session, BusMembership, memberships)
 
 
 async def _end_memberships(

@@ -1,50 +1,50 @@
 """Student search by name or roster number."""
 
-from sqlalchemy import ColumnElement, SQLColumnExpression, func, select
+from sqlalchemy import ColumnElement, SQLColumnExpression, Text, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from tapaboard import models
 from tapaboard.cards.queries import HELD_CARDS
-from tapaboard.students.schemas import Student, StudentList, StudentSearch
+from tapaboard.models import Bus, Student
+from tapaboard.students import schemas
 
-_SELECT_STUDENTS = (
-    select(
-        models.Student.id,
-        models.Student.roster_ref,
-        models.Student.full_name,
-        models.Student.bus_id,
-        models.Student.active,
-        models.Bus.number.label("bus_number"),
-        HELD_CARDS.c.card_uid,
-        func.count().over().label("total_count"),
-    )
-    .join_from(models.Student, models.Bus)
-    .outerjoin(HELD_CARDS)
+# Unlike joins, these subqueries run only for the rows within the limit.
+_BUS_NUMBER = select(Bus.number).where(Bus.id == Student.bus_id).label("bus_number")
+_CARD_UID = (
+    select(HELD_CARDS.c.card_uid).where(HELD_CARDS.c.student_id == Student.id).label("card_uid")
 )
 
 
-async def search_students(session: AsyncSession, search: StudentSearch) -> StudentList:
+async def search_students(
+    session: AsyncSession, search: schemas.StudentSearch
+) -> schemas.StudentList:
     """Match every word of `search.q`. An exact roster number comes first, then names from A."""
-    searched_text = _fold_text(models.Student.full_name + " " + models.Student.roster_ref)
-    # Unlike LIKE, strpos gives no character of the query a special meaning.
-    conditions = [func.strpos(searched_text, _fold_text(word)) > 0 for word in search.q.split()]
+    conditions = [_match_word(word) for word in search.q.split()]
     if search.active is not None:
-        conditions.append(models.Student.active == search.active)
+        conditions.append(Student.active == search.active)
     statement = (
-        _SELECT_STUDENTS.where(*conditions)
+        select(Student.__table__, _BUS_NUMBER, _CARD_UID, func.count().over().label("total_count"))
+        .where(*conditions)
         .order_by(
-            func.lower(models.Student.roster_ref) != func.lower(search.q),
-            _fold_text(models.Student.full_name),
-            models.Student.roster_ref,
+            func.lower(Student.roster_ref) != search.q.lower(),
+            # Folded names need no locale rules, and byte order is faster.
+            _fold_text(Student.full_name).collate("C"),
+            Student.roster_ref,
         )
         .limit(search.limit)
     )
     rows = (await session.execute(statement)).all()
-    return StudentList(
-        items=[Student.model_validate(row) for row in rows],
+    return schemas.StudentList(
+        items=[schemas.Student.model_validate(row._asdict()) for row in rows],
         total_count=rows[0].total_count if rows else 0,
     )
 
 
+def _match_word(word: str) -> ColumnElement[bool]:
+    # The subquery folds the word once, not once for each student.
+    folded_word = select(_fold_text(word)).scalar_subquery()
+    # Unlike LIKE, strpos gives no character a special meaning.
+    return func.strpos(_fold_text(Student.full_name + " " + Student.roster_ref), folded_word) > 0
+
+
 def _fold_text(text: SQLColumnExpression[str] | str) -> ColumnElement[str]:
-    return func.lower(func.unaccent(text))
+    return func.lower(func.unaccent(text), type_=Text)
