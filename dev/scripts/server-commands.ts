@@ -13,8 +13,16 @@ export interface ServerSettings {
 }
 
 /**
+ * Returns the `tapaboard` script, to be passed to `python`. Its shebang is
+ * relative to server/ after `poetry -C server install`.
+ */
+export function getCliScriptPath(): string {
+  return `${process.env.VIRTUAL_ENV}/bin/tapaboard`;
+}
+
+/**
  * Prepends the server's virtual environment to PATH, so that child processes
- * find `tapaboard` and `python` without the start-up time of `poetry run`.
+ * find its `python` without the start-up time of `poetry run`.
  */
 export function activateVirtualEnvironment(): void {
   const poetry = spawnSync('poetry', ['env', 'info', '--executable'], {
@@ -26,12 +34,10 @@ export function activateVirtualEnvironment(): void {
       'Poetry is not on PATH. Install it, then run: poetry -C server install',
     );
   }
-  const binDirectory = path.resolve(
-    SERVER_DIRECTORY,
-    poetry.stdout.trim(),
-    '..',
-  );
-  if (!existsSync(path.join(binDirectory, 'tapaboard'))) {
+  const pythonPath = path.resolve(SERVER_DIRECTORY, poetry.stdout.trim());
+  const binDirectory = path.dirname(pythonPath);
+  process.env.VIRTUAL_ENV = path.dirname(binDirectory);
+  if (!existsSync(getCliScriptPath())) {
     throw new SetupError(
       "The server's packages are not installed. Run: poetry -C server install",
     );
@@ -56,12 +62,12 @@ export function buildServerEnvironment({
 }
 
 /** Returns the standard output, or throws the standard error on failure. */
-export function runServerCommand(
+function runPython(
   databaseUrl: string,
-  [executable, ...commandArguments]: [string, ...string[]],
+  pythonArguments: string[],
   standardInput = '',
 ): string {
-  const result = spawnSync(executable, commandArguments, {
+  const result = spawnSync('python', pythonArguments, {
     cwd: DEV_DIRECTORY,
     env: buildServerEnvironment({ databaseUrl }),
     input: standardInput,
@@ -73,12 +79,24 @@ export function runServerCommand(
   return result.stdout;
 }
 
+export function runCli(
+  databaseUrl: string,
+  cliArguments: string[],
+  standardInput?: string,
+): string {
+  return runPython(
+    databaseUrl,
+    [getCliScriptPath(), ...cliArguments],
+    standardInput,
+  );
+}
+
 export function migrateDatabase(databaseUrl: string): void {
-  runServerCommand(databaseUrl, ['tapaboard', 'migrate']);
+  runCli(databaseUrl, ['migrate']);
 }
 
 /** Returns false, and writes nothing, if the database holds other data. */
 export function seedDatabase(databaseUrl: string): boolean {
-  const output = runServerCommand(databaseUrl, ['python', '-m', 'seed']);
+  const output = runPython(databaseUrl, ['-m', 'seed']);
   return output.trim() === 'seeded';
 }

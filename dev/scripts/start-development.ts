@@ -10,6 +10,7 @@ import { createDatabase, hasDatabase, readDatabaseUrl } from './postgres';
 import {
   activateVirtualEnvironment,
   buildServerEnvironment,
+  getCliScriptPath,
   migrateDatabase,
   seedDatabase,
 } from './server-commands';
@@ -25,7 +26,7 @@ async function startServers(databaseUrl: string): Promise<void> {
   startProcesses([
     {
       name: 'server',
-      command: `tapaboard serve --host ${LOOPBACK_HOST} --port ${apiPort}`,
+      command: `python "${getCliScriptPath()}" serve --host ${LOOPBACK_HOST} --port ${apiPort}`,
       env: buildServerEnvironment({ databaseUrl, allowedOrigins }),
     },
     {

@@ -8,6 +8,7 @@ import {
 import { DEV_DIRECTORY } from '../../dev/scripts/paths';
 import {
   buildServerEnvironment,
+  getCliScriptPath,
   type ServerSettings,
 } from '../../dev/scripts/server-commands';
 
@@ -43,8 +44,15 @@ export class ApiServer {
 
   private spawnProcess(): ChildProcess {
     const childProcess = spawn(
-      'tapaboard',
-      ['serve', '--host', LOOPBACK_HOST, '--port', String(this.port)],
+      'python',
+      [
+        getCliScriptPath(),
+        'serve',
+        '--host',
+        LOOPBACK_HOST,
+        '--port',
+        String(this.port),
+      ],
       {
         cwd: DEV_DIRECTORY,
         // Redis would share events and rate limits between tests.

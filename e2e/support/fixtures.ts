@@ -12,7 +12,7 @@ import {
   dropDatabase,
   runSql,
 } from '../../dev/scripts/postgres';
-import { runServerCommand } from '../../dev/scripts/server-commands';
+import { runCli } from '../../dev/scripts/server-commands';
 import { STORAGE_FORMAT_VERSION } from '../../src/services/storage/state-storage';
 import { ApiClient } from './api-client';
 import { ApiServer } from './api-server';
@@ -148,11 +148,7 @@ export const test = baseTest.extend<Fixtures, { workerServer: ApiServer }>({
 
   runCli: async ({ databaseUrl }, provide) => {
     await provide((cliArguments, standardInput) =>
-      runServerCommand(
-        databaseUrl,
-        ['tapaboard', ...cliArguments],
-        standardInput,
-      ),
+      runCli(databaseUrl, cliArguments, standardInput),
     );
   },
 });
