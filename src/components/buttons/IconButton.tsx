@@ -1,6 +1,6 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement } from 'react';
-import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { ActivityIndicator, StyleSheet } from 'react-native';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { RADII, SIZES } from '../../themes/geometry';
 import { useTheme } from '../../themes/ThemeProvider';
@@ -32,20 +32,17 @@ export function IconButton({
       aria-busy={isRunning}
       disabled={isDisabled || isRunning}
       onPress={runAction}
-      style={[styles.button, isDisabled && styles.disabled]}
+      style={[
+        styles.button,
+        variant === 'filled' && { backgroundColor: colors.surfaceRaised },
+        isDisabled && styles.disabled,
+      ]}
     >
-      <View
-        style={[
-          styles.disc,
-          variant === 'filled' && { backgroundColor: colors.surfaceRaised },
-        ]}
-      >
-        {isRunning ? (
-          <ActivityIndicator aria-hidden color={color} />
-        ) : (
-          <Icon size={variant === 'plain' ? 24 : SIZES.icon} color={color} />
-        )}
-      </View>
+      {isRunning ? (
+        <ActivityIndicator aria-hidden color={color} />
+      ) : (
+        <Icon size={variant === 'plain' ? 24 : SIZES.icon} color={color} />
+      )}
     </PressableArea>
   );
 }
@@ -54,11 +51,6 @@ const styles = StyleSheet.create({
   button: {
     width: SIZES.touchTarget,
     height: SIZES.touchTarget,
-    padding: 2,
-    borderRadius: RADII.pill,
-  },
-  disc: {
-    flex: 1,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: RADII.pill,

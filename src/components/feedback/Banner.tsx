@@ -3,8 +3,8 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Info from 'lucide-react-native/icons/info';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
-import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { useEffect, type ReactElement } from 'react';
+import { AccessibilityInfo, Platform, StyleSheet, View } from 'react-native';
 import { RADII, SIZES, SPACING } from '../../themes/geometry';
 import type { FillName, Tone } from '../../themes/theme';
 import { useTheme } from '../../themes/ThemeProvider';
@@ -36,6 +36,14 @@ export function Banner({
   action,
 }: BannerProps): ReactElement {
   const { tones, fills } = useTheme();
+
+  useEffect(() => {
+    // iOS has no live regions.
+    if (Platform.OS === 'ios' && tone === 'danger') {
+      AccessibilityInfo.announceForAccessibility(message);
+    }
+  }, [message, tone]);
+
   return (
     <View style={[styles.banner, { backgroundColor: tones[tone].background }]}>
       <View style={styles.content}>

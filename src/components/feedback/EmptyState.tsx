@@ -1,6 +1,7 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useIsShortScreen } from '../../hooks/useIsShortScreen';
 import { SPACING } from '../../themes/geometry';
 import type { Tone } from '../../themes/theme';
 import { Button } from '../buttons/Button';
@@ -23,9 +24,10 @@ export function EmptyState({
   tone,
   action,
 }: EmptyStateProps): ReactElement {
+  const isShortScreen = useIsShortScreen();
   return (
     <View style={styles.container}>
-      <HaloIcon icon={icon} tone={tone} />
+      <HaloIcon icon={icon} tone={tone} size={isShortScreen ? 84 : undefined} />
       <Typography isCentered role="heading" variant="heading">
         {title}
       </Typography>

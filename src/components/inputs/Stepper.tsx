@@ -3,6 +3,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { SPACING } from '../../themes/geometry';
 import { IconButton } from '../buttons/IconButton';
 import { Typography } from '../text/Typography';
 
@@ -56,6 +57,10 @@ export function Stepper({
 }
 
 const styles = StyleSheet.create({
-  stepper: { flexDirection: 'row', alignItems: 'center' },
+  stepper: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    marginHorizontal: -SPACING.tiny,
+  },
   value: { minWidth: 36 },
 });

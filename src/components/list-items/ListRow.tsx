@@ -1,13 +1,21 @@
 import type { LucideIcon } from 'lucide-react-native';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View, type AccessibilityProps } from 'react-native';
+import {
+  PixelRatio,
+  StyleSheet,
+  View,
+  type AccessibilityProps,
+} from 'react-native';
 import { SIZES, SPACING } from '../../themes/geometry';
 import type { Tone } from '../../themes/theme';
 import { useTheme } from '../../themes/ThemeProvider';
 import type { TextVariant } from '../../themes/typography';
 import { PressableArea } from '../buttons/PressableArea';
 import { Typography } from '../text/Typography';
+
+/** From this font scale on, `trailing` moves below the text to leave it the width. */
+const STACKED_FONT_SCALE = 1.5;
 
 export interface ListRowProps extends AccessibilityProps {
   title: string;
@@ -40,6 +48,15 @@ export function ListRow({
   ...accessibilityProps
 }: ListRowProps): ReactElement {
   const { colors, tones } = useTheme();
+  const isStacked = PixelRatio.getFontScale() >= STACKED_FONT_SCALE;
+  const trailingContent =
+    typeof trailing === 'string' ? (
+      <Typography variant="caption" tone="neutral">
+        {trailing}
+      </Typography>
+    ) : (
+      trailing
+    );
   const content = (
     <>
       {Icon && (
@@ -55,14 +72,11 @@ export function ListRow({
             {subtitle}
           </Typography>
         ) : null}
+        {isStacked && (
+          <View style={styles.stackedTrailing}>{trailingContent}</View>
+        )}
       </View>
-      {typeof trailing === 'string' ? (
-        <Typography variant="caption" tone="neutral">
-          {trailing}
-        </Typography>
-      ) : (
-        trailing
-      )}
+      {!isStacked && trailingContent}
       {hasChevron && (
         <ChevronRight size={SIZES.icon} color={colors.textSecondary} />
       )}
@@ -95,5 +109,6 @@ const styles = StyleSheet.create({
     paddingVertical: 6,
   },
   texts: { flex: 1, paddingVertical: SPACING.tiny },
+  stackedTrailing: { alignItems: 'flex-start', marginTop: SPACING.tiny },
   disabled: { opacity: 0.5 },
 });

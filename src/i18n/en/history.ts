@@ -24,7 +24,7 @@ export const history = {
   emptyTitle: 'No attendance in this range',
   emptyMessage: 'Try earlier dates or a longer range.',
   loadFailed: 'Could not load History',
-  offline: 'Offline · showing saved days only',
+  offline: 'Offline · saved days only',
   notSavedTitle: 'Not saved on this phone',
   notSavedMessage: 'Connect to the internet to load it.',
   export: 'Share as CSV',
@@ -45,6 +45,6 @@ export const history = {
     noMatchTitle: 'No scans match this filter',
     noMatchMessage: 'Choose All to see every scan of this day.',
     loadFailed: 'Could not load the scans',
-    offline: 'Offline · showing saved scans only',
+    offline: 'Offline · saved scans only',
   },
 } as const;

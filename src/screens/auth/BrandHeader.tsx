@@ -5,23 +5,25 @@ import { StyleSheet, View } from 'react-native';
 import { Disc } from '../../components/icons/Disc';
 import { IconDisc } from '../../components/icons/IconDisc';
 import { Typography } from '../../components/text/Typography';
+import { useIsShortScreen } from '../../hooks/useIsShortScreen';
 import { SPACING } from '../../themes/geometry';
 import { useTheme } from '../../themes/ThemeProvider';
 
 export function BrandHeader(): ReactElement {
   const { t } = useTranslation();
   const { colors, fills } = useTheme();
+  const logoSize = useIsShortScreen() ? 72 : 108;
   return (
     <View style={styles.header}>
       <Disc
-        size={108}
+        size={logoSize}
         color={colors.background}
         style={[styles.ring, { borderColor: colors.accentRing }]}
       >
         <IconDisc
           icon={BusFront}
           fill={fills.success}
-          size={92}
+          size={logoSize - SPACING.gutter}
           strokeWidth={1.75}
         />
       </Disc>

@@ -116,5 +116,9 @@ export function HistoryScreen(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  controls: { gap: SPACING.gap, paddingBottom: SPACING.gap },
+  controls: {
+    gap: SPACING.gap,
+    paddingTop: SPACING.tiny,
+    paddingBottom: SPACING.gap,
+  },
 });

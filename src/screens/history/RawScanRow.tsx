@@ -68,34 +68,36 @@ export const RawScanRow = memo(function RawScanRowView({
       >
         {formatTimeWithSeconds(scan.occurredAt)}
       </Typography>
-      <View style={styles.flexible}>
-        <View style={styles.titleLine}>
-          <Typography
-            variant="label"
-            tone={scan.isVoided ? 'neutral' : undefined}
-            style={[styles.flexible, scan.isVoided && styles.voided]}
-          >
-            {getScanTitle(scan)}
-          </Typography>
+      <View style={styles.content}>
+        <Typography
+          variant="label"
+          tone={scan.isVoided ? 'neutral' : undefined}
+          style={scan.isVoided && styles.voided}
+        >
+          {getScanTitle(scan)}
+        </Typography>
+        <View style={styles.details}>
+          <View>
+            <Typography variant="caption" tone="neutral">
+              {t('history.rawScans.tripAndAction', {
+                trip: t(`common.trips.${scan.trip}`),
+                action: t(`common.actions.${scan.action}`),
+              })}
+            </Typography>
+            {note && (
+              <Typography variant="caption" tone={note.tone}>
+                {note.text}
+              </Typography>
+            )}
+            <Typography variant="monoCaption" tone="neutral">
+              {scan.cardUid ?? t('history.rawScans.noCard')}
+            </Typography>
+          </View>
           <Badge
             label={t(`history.rawScans.syncStates.${scan.syncState}`)}
             tone={SYNC_STATE_TONES[scan.syncState]}
           />
         </View>
-        <Typography variant="caption" tone="neutral">
-          {t('history.rawScans.tripAndAction', {
-            trip: t(`common.trips.${scan.trip}`),
-            action: t(`common.actions.${scan.action}`),
-          })}
-        </Typography>
-        {note && (
-          <Typography variant="caption" tone={note.tone}>
-            {note.text}
-          </Typography>
-        )}
-        <Typography variant="monoCaption" tone="neutral">
-          {scan.cardUid ?? t('history.rawScans.noCard')}
-        </Typography>
       </View>
     </View>
   );
@@ -109,11 +111,12 @@ const styles = StyleSheet.create({
     paddingVertical: 10,
   },
   time: { marginTop: 3 },
-  flexible: { flex: 1 },
-  titleLine: {
+  content: { flex: 1 },
+  details: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'flex-start',
-    gap: SPACING.small,
+    justifyContent: 'space-between',
   },
   voided: { textDecorationLine: 'line-through' },
 });

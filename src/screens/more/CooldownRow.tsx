@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useToast } from '../../components/feedback/ToastProvider';
 import { Stepper } from '../../components/inputs/Stepper';
 import { ListRow } from '../../components/list-items/ListRow';
+import { Typography } from '../../components/text/Typography';
 import { getErrorMessage } from '../../i18n/error-text';
 import { useStoreDispatch } from '../../redux/store/hooks';
 import { updateCooldown } from '../../redux/thunks/settings-thunks';
@@ -55,7 +56,9 @@ export function CooldownRow({
             onChange={saveCooldown}
           />
         ) : (
-          valueText
+          <Typography variant="label" tone="neutral">
+            {valueText}
+          </Typography>
         )
       }
     />
