@@ -12,6 +12,9 @@ import {
   type ServerSettings,
 } from '../../dev/scripts/server-commands';
 
+// At least POOL_SIZE in the server's database.py.
+const HEALTH_CHECK_COUNT = 10;
+
 /** One `tapaboard serve` process. It keeps its port when it is restarted. */
 export class ApiServer {
   readonly url: string;
@@ -31,7 +34,10 @@ export class ApiServer {
   /** Starts the process unless it is running, and waits until it is healthy. */
   async start(): Promise<void> {
     this.childProcess ??= this.spawnProcess();
-    await waitForUrl(`${this.url}/health`, this.exitController.signal);
+    // The pool is FIFO, so this replaces each connection to a dropped database.
+    for (let count = 0; count < HEALTH_CHECK_COUNT; count += 1) {
+      await waitForUrl(`${this.url}/health`, this.exitController.signal);
+    }
   }
 
   /** Kills the process, without a graceful shutdown. */
