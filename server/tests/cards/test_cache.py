@@ -2,6 +2,7 @@ from datetime import UTC, datetime
 
 import pytest
 
+from tapaboard.cards.schemas import CardsCache
 from tests.factories import TODAY, TOMORROW, YESTERDAY
 
 
@@ -21,6 +22,13 @@ async def test_cache_lists_each_student_with_their_card(attendant, bus, student,
         "retiredUids": [],
         "buses": [{"id": str(bus.id), "number": "12", "routeName": "Riverside", "active": True}],
     }
+
+
+@pytest.mark.usefixtures("card")
+async def test_json_from_postgresql_matches_the_documented_schema(attendant):
+    cache = (await attendant.get("/cards-cache")).json()
+
+    assert CardsCache.model_validate(cache).model_dump(mode="json") == cache
 
 
 async def test_cache_includes_students_of_other_buses(attendant, factory, other_bus):

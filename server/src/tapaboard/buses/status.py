@@ -1,9 +1,11 @@
 """The state of every trip of a date, for the admin's Buses screen and Dashboard alert."""
 
 from collections import defaultdict
+from collections.abc import Mapping, Sequence
 from datetime import date, timedelta
 from uuid import UUID
 
+from sqlalchemy import func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from tapaboard.assignments.service import list_effective_assignments
@@ -11,7 +13,9 @@ from tapaboard.attendance.counts import Counts, TripKey, count_trips
 from tapaboard.buses.queries import list_buses
 from tapaboard.buses.schemas import BusAttendant, BusTripStatus
 from tapaboard.clock import SchoolClock
-from tapaboard.enums import Trip
+from tapaboard.enums import ScanAction, Trip
+from tapaboard.models import Scan
+from tapaboard.schemas import Bus
 
 ATTENTION_THRESHOLD = timedelta(minutes=30)
 
@@ -19,9 +23,14 @@ ATTENTION_THRESHOLD = timedelta(minutes=30)
 async def list_trip_statuses(
     session: AsyncSession, *, clock: SchoolClock, service_date: date
 ) -> list[BusTripStatus]:
-    """Return the trips that need attention first, and otherwise order by date and bus number."""
-    previous_statuses = await _build_statuses(session, clock, service_date - timedelta(days=1))
-    statuses = await _build_statuses(session, clock, service_date)
+    """Return the trips that need attention first, then the previous day's, then by bus number."""
+    buses = {bus.id: bus for bus in await list_buses(session)}
+    previous_keys = await _list_unfinished_trips(
+        session, bus_ids=list(buses), service_date=service_date - timedelta(days=1)
+    )
+    keys = [TripKey(bus_id, service_date, trip) for bus_id in buses for trip in Trip]
+    previous_statuses = await _build_statuses(session, previous_keys, clock=clock, buses=buses)
+    statuses = await _build_statuses(session, keys, clock=clock, buses=buses)
     listed_statuses = [
         *(status for status in previous_statuses if status.counts.on_bus_count),
         *(status for status in statuses if status.bus.active or status.counts.on_bus_count),
@@ -29,15 +38,32 @@ async def list_trip_statuses(
     return sorted(listed_statuses, key=lambda status: not status.needs_attention)
 
 
-async def _build_statuses(
-    session: AsyncSession, clock: SchoolClock, service_date: date
-) -> list[BusTripStatus]:
-    buses = {bus.id: bus for bus in await list_buses(session)}
-    attendants: dict[UUID, list[BusAttendant]] = defaultdict(list)
-    for assignment in await list_effective_assignments(session, service_date=service_date):
-        attendants[assignment.bus_id].append(BusAttendant.model_validate(assignment.staff))
+async def _list_unfinished_trips(
+    session: AsyncSession, *, bus_ids: Sequence[UUID], service_date: date
+) -> list[TripKey]:
+    """Return the trips that have a Board without a later Drop. Counting all trips costs more."""
+    last_board_at = func.max(Scan.occurred_at).filter(Scan.action == ScanAction.BOARD)
+    rows = await session.execute(
+        select(Scan.bus_id, Scan.trip)
+        .distinct()
+        # The index starts with bus_id, so the date alone would read every scan.
+        .where(Scan.bus_id.in_(bus_ids), Scan.service_date == service_date, Scan.is_effective())
+        .group_by(Scan.bus_id, Scan.trip, Scan.student_id)
+        .having(last_board_at == func.max(Scan.occurred_at))
+        .order_by(Scan.bus_id, Scan.trip)
+    )
+    return [TripKey(bus_id, service_date, trip) for bus_id, trip in rows]
 
-    keys = [TripKey(bus_id, service_date, trip) for bus_id in buses for trip in Trip]
+
+async def _build_statuses(
+    session: AsyncSession, keys: Sequence[TripKey], *, clock: SchoolClock, buses: Mapping[UUID, Bus]
+) -> list[BusTripStatus]:
+    """All `keys` have one service date."""
+    if not keys:
+        return []
+    attendants: dict[UUID, list[BusAttendant]] = defaultdict(list)
+    for assignment in await list_effective_assignments(session, service_date=keys[0].service_date):
+        attendants[assignment.bus_id].append(BusAttendant.model_validate(assignment.staff))
     return [
         BusTripStatus(
             bus=buses[counts.bus_id],
