@@ -34,6 +34,7 @@ class Database:
                 "server_settings": {"jit": "off"},
             },
             isolation_level="AUTOCOMMIT",
+            skip_autocommit_rollback=True,
             pool_size=POOL_SIZE,
             max_overflow=0,
             pool_timeout=CONNECTION_TIMEOUT_SECONDS,

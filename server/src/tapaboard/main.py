@@ -1,5 +1,6 @@
 """Assembles one worker's application from the settings."""
 
+import gc
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
 
@@ -36,6 +37,8 @@ def create_app(settings: Settings | None = None, clock: SchoolClock | None = Non
 
     @asynccontextmanager
     async def manage_lifespan(_app: FastAPI) -> AsyncIterator[None]:
+        # Otherwise each full garbage collection walks the start-up objects and delays scans.
+        gc.freeze()
         async with reauthorizer.run_background_tasks():
             yield
         await socket_server.shutdown()

@@ -1,4 +1,5 @@
 import asyncio
+import socket
 
 import pytest
 from redis.asyncio import Redis
@@ -22,9 +23,9 @@ async def workers(start_server, redis_server):
 
 @pytest.fixture
 async def second_workers_socket(workers, attendant, connect_socket, redis_server):
-    socket = await connect_socket(attendant, url=workers[1].url)
+    socket_client = await connect_socket(attendant, url=workers[1].url)
     await wait_for_subscriptions(redis_server)
-    return socket
+    return socket_client
 
 
 async def wait_for_subscriptions(redis_server):
@@ -99,3 +100,12 @@ async def test_wrong_passwords_are_still_limited_while_redis_is_down(
     statuses = [await attempt_sign_in(user, "wrong") for _ in range(11)]
 
     assert statuses == [401] * 10 + [429]
+
+
+async def test_sign_in_works_while_redis_accepts_connections_but_never_answers(
+    start_server, connect_user, attendant
+):
+    with socket.create_server(("127.0.0.1", 0)) as listener:
+        server = await start_server(REDIS_URL=f"redis://127.0.0.1:{listener.getsockname()[1]}")
+
+        assert await attempt_sign_in(connect_user(attendant, server), PASSWORD) == 200

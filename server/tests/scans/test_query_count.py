@@ -18,12 +18,12 @@ def statements(database):
     event.remove(engine, "before_cursor_execute", record_statement)
 
 
-async def test_one_scan_takes_four_statements(attendant, bus, card, statements):
+async def test_one_scan_takes_three_statements(attendant, bus, card, statements):
     statements.clear()
 
     await attendant.post_scan(bus, card)
 
-    assert len(statements) == 4
+    assert len(statements) == 3
 
 
 async def test_batch_takes_five_statements_whatever_its_size(attendant, bus, card, statements):

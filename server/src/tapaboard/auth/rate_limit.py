@@ -1,33 +1,19 @@
 """The limit on wrong passwords, per email and client address."""
 
 import asyncio
-import logging
-from collections.abc import Iterator
-from contextlib import contextmanager
 from http import HTTPStatus
 from weakref import WeakValueDictionary
 
 from limits import RateLimitItemPerMinute
 from limits.aio.storage import MemoryStorage, RedisStorage
 from limits.aio.strategies import MovingWindowRateLimiter
-from redis import RedisError
 
 from tapaboard.auth.passwords import verify_password
 from tapaboard.error_codes import ErrorCode
 from tapaboard.errors import ApiError
+from tapaboard.redis_access import REDIS_OPTIONS, tolerate_redis_outage
 
 FAILURE_LIMIT = RateLimitItemPerMinute(10, multiples=15)
-_REDIS_TIMEOUT_SECONDS = 1
-
-logger = logging.getLogger(__name__)
-
-
-@contextmanager
-def _tolerate_redis_error() -> Iterator[None]:
-    try:
-        yield
-    except RedisError:
-        logger.warning("Redis is unreachable; password attempts are limited per worker")
 
 
 class PasswordAttemptLimiter:
@@ -36,12 +22,7 @@ class PasswordAttemptLimiter:
     def __init__(self, redis_url: str | None) -> None:
         self._limiters = [MovingWindowRateLimiter(MemoryStorage())]
         if redis_url is not None:
-            storage = RedisStorage(
-                f"async+{redis_url}",
-                implementation="redispy",
-                socket_timeout=_REDIS_TIMEOUT_SECONDS,
-                socket_connect_timeout=_REDIS_TIMEOUT_SECONDS,
-            )
+            storage = RedisStorage(f"async+{redis_url}", implementation="redispy", **REDIS_OPTIONS)
             self._limiters.append(MovingWindowRateLimiter(storage))
         self._locks: WeakValueDictionary[str, asyncio.Lock] = WeakValueDictionary()
 
@@ -60,7 +41,7 @@ class PasswordAttemptLimiter:
 
     async def _check_limit(self, key: str) -> None:
         for limiter in self._limiters:
-            with _tolerate_redis_error():
+            async with tolerate_redis_outage():
                 if not await limiter.test(FAILURE_LIMIT, key):
                     raise ApiError(
                         HTTPStatus.TOO_MANY_REQUESTS,
@@ -70,5 +51,5 @@ class PasswordAttemptLimiter:
 
     async def _record_failure(self, key: str) -> None:
         for limiter in self._limiters:
-            with _tolerate_redis_error():
+            async with tolerate_redis_outage():
                 await limiter.hit(FAILURE_LIMIT, key)

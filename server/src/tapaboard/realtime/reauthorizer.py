@@ -15,7 +15,7 @@ from redis import RedisError
 from redis.asyncio import Redis
 
 from tapaboard.realtime.gateway import SocketGateway
-from tapaboard.realtime.server import REDIS_OPTIONS
+from tapaboard.redis_access import REDIS_OPTIONS, tolerate_redis_outage
 
 _CHANNEL = "tapaboard:reauthorize"
 # Sessions and assignments also expire without any request.
@@ -32,12 +32,9 @@ class Reauthorizer:
 
     async def reauthorize_sockets(self, staff_id: UUID) -> None:
         await self._gateway.reauthorize_sockets(staff_id)
-        if self._redis is None:
-            return
-        try:
-            await self._redis.publish(_CHANNEL, staff_id.bytes)
-        except RedisError:
-            logger.warning("Redis is unreachable; cannot publish staff_id=%s", staff_id)
+        if self._redis is not None:
+            async with tolerate_redis_outage():
+                await self._redis.publish(_CHANNEL, staff_id.bytes)
 
     @asynccontextmanager
     async def run_background_tasks(self) -> AsyncIterator[None]:

@@ -5,8 +5,8 @@ from typing import Any
 
 import socketio
 
-# No read timeout, because a subscription is idle between messages.
-REDIS_OPTIONS: dict[str, Any] = {"socket_connect_timeout": 1, "socket_keepalive": True}
+from tapaboard.redis_access import REDIS_OPTIONS
+
 # Clients send nothing but the handshake.
 _MAX_CLIENT_MESSAGE_BYTES = 4096
 

@@ -6,7 +6,7 @@ from datetime import date, datetime, timedelta
 from http import HTTPStatus
 from uuid import UUID
 
-from sqlalchemy import Label, SQLColumnExpression, func, select
+from sqlalchemy import ColumnElement, SQLColumnExpression, and_, case, func, literal, select
 from sqlalchemy.orm import aliased
 
 from tapaboard.auth.bus_access import BusNotAssignedError, BusNotFoundError
@@ -16,7 +16,7 @@ from tapaboard.enums import Role
 from tapaboard.error_codes import ErrorCode
 from tapaboard.errors import ApiError
 from tapaboard.models import Assignment, Bus, Staff, StaffSession
-from tapaboard.models.base import ONE_ROW
+from tapaboard.models.base import ONE_ROW, inline_enum
 
 # A phone in another time zone can be one date ahead of the school.
 _MAX_SERVICE_DATE_LEAD = timedelta(days=1)
@@ -29,38 +29,47 @@ class Author:
     id: UUID
     role: Role
 
-    def check_bus_access(self, bus_id: UUID, *, is_assigned: bool, bus_exists: bool) -> None:
-        if self.role is Role.ATTENDANT and not is_assigned:
-            raise BusNotAssignedError(bus_id)
-        if not bus_exists:
-            raise BusNotFoundError(bus_id)
 
-
-def build_access_columns(
-    staff_id: UUID | SQLColumnExpression[UUID],
-    bus_id: UUID | SQLColumnExpression[UUID],
-    service_date: date | SQLColumnExpression[date],
-) -> tuple[Label[bool], Label[bool]]:
-    """Return the columns `is_assigned` and `bus_exists`, for `Author.check_bus_access`."""
+def select_refusal_code(
+    *,
+    staff_id: SQLColumnExpression[UUID],
+    role: SQLColumnExpression[Role],
+    bus_id: SQLColumnExpression[UUID],
+    service_date: SQLColumnExpression[date],
+) -> ColumnElement[str | None]:
+    """Select the ErrorCode that refuses an item for this bus and date, or null if it is allowed."""
     assignment = (
         select(Assignment.id)
         .where(Assignment.staff_id == staff_id, Assignment.bus_id == bus_id)
         .where(Assignment.covers_date(service_date))
         .limit(ONE_ROW)
+        .scalar_subquery()
     )
-    bus = select(Bus.id).where(Bus.id == bus_id)
-    return (
-        assignment.scalar_subquery().is_not(None).label("is_assigned"),
-        bus.scalar_subquery().is_not(None).label("bus_exists"),
+    bus = select(Bus.id).where(Bus.id == bus_id).scalar_subquery()
+    is_attendant = role == inline_enum(Role.ATTENDANT)
+    return case(
+        (and_(is_attendant, assignment.is_(None)), inline_enum(ErrorCode.BUS_NOT_ASSIGNED)),
+        (bus.is_(None), inline_enum(ErrorCode.BUS_NOT_FOUND)),
     )
+
+
+def raise_for_refusal(refusal_code: str | None, *, bus_id: UUID) -> None:
+    if refusal_code == ErrorCode.BUS_NOT_ASSIGNED:
+        raise BusNotAssignedError(bus_id)
+    if refusal_code == ErrorCode.BUS_NOT_FOUND:
+        raise BusNotFoundError(bus_id)
 
 
 async def authorize_upload(
     executor: Executor, *, author: Author, bus_id: UUID, service_date: date
 ) -> None:
-    result = await executor.execute(select(*build_access_columns(author.id, bus_id, service_date)))
-    is_assigned, bus_exists = result.one()
-    author.check_bus_access(bus_id, is_assigned=is_assigned, bus_exists=bus_exists)
+    refusal_code = select_refusal_code(
+        staff_id=literal(author.id),
+        role=literal(author.role, Staff.role.type),
+        bus_id=literal(bus_id),
+        service_date=literal(service_date),
+    )
+    raise_for_refusal(await executor.scalar(select(refusal_code)), bus_id=bus_id)
 
 
 async def resolve_author(

@@ -1,11 +1,11 @@
 """Decides whose scan each request is, and its status, as of the time it occurred."""
 
-from collections.abc import Sequence
 from datetime import timedelta
 from http import HTTPStatus
+from typing import Any
 from uuid import UUID
 
-from sqlalchemy import RowMapping, func, or_, select, true
+from sqlalchemy import and_, case, func, or_, select, true
 
 from tapaboard.auth.sessions import Caller
 from tapaboard.database import Executor
@@ -13,15 +13,17 @@ from tapaboard.enums import RejectionReason, ScanSource, ScanStatus
 from tapaboard.error_codes import ErrorCode
 from tapaboard.errors import ApiError
 from tapaboard.json_table import build_json_table
-from tapaboard.models import Card, CardLink, InactivePeriod, Scan
-from tapaboard.models.base import ONE_ROW
-from tapaboard.scans.authorization import Author, build_access_columns, resolve_author
+from tapaboard.models import Card, CardLink, InactivePeriod, Scan, Staff
+from tapaboard.models.base import ONE_ROW, inline_enum
+from tapaboard.scans.authorization import Author, raise_for_refusal, select_refusal_code
 from tapaboard.scans.queries import select_student_bus_id, select_student_name
 from tapaboard.scans.schemas import ScanFields, ScanRequest
 
 # A phone's estimate of the server's time lags by the latency of a response, so a scan made right
 # after a link can carry a slightly earlier time than the link.
 LINK_TIME_TOLERANCE = timedelta(seconds=5)
+
+RequestRow = dict[str, Any]
 
 
 class EvaluatedScan(ScanFields):
@@ -34,12 +36,19 @@ class EvaluatedScan(ScanFields):
 _requests = build_json_table(
     "requests",
     Scan.id,
+    Scan.client_id,
     Scan.card_uid,
     Scan.student_id,
-    Scan.staff_id,
+    Scan.source,
+    Scan.action,
     Scan.bus_id,
     Scan.service_date,
+    Scan.trip,
+    Scan.scanned_at,
     Scan.occurred_at,
+    Scan.staff_id,
+    Staff.role,
+    Scan.uploaded_by,
 )
 _card = (
     select(Card.id, Card.retired_at)
@@ -80,90 +89,60 @@ _inactive_period = (
     .limit(ONE_ROW)
     .scalar_subquery()
 )
-_SELECT_FACTS = (
+_reason_code = case(
+    (_card.c.retired_at <= _requests.c.occurred_at, inline_enum(RejectionReason.CARD_RETIRED)),
+    (_inactive_period.is_not(None), inline_enum(RejectionReason.STUDENT_INACTIVE)),
+)
+_status = case(
+    (_reason_code.is_not(None), inline_enum(ScanStatus.REJECTED)),
+    (_student_id.is_(None), inline_enum(ScanStatus.UNKNOWN_CARD)),
+    else_=inline_enum(ScanStatus.ACCEPTED),
+)
+_student_name = select_student_name(_student_id)
+_is_student_missing = and_(_requests.c.student_id.is_not(None), _student_name.is_(None))
+_refusal_code = func.coalesce(
+    select_refusal_code(
+        staff_id=_requests.c.staff_id,
+        role=_requests.c.role,
+        bus_id=_requests.c.bus_id,
+        service_date=_requests.c.service_date,
+    ),
+    case((_is_student_missing, inline_enum(ErrorCode.STUDENT_NOT_FOUND))),
+)
+
+# Every field of EvaluatedScan, and refusal_code, for each row of the parameter `requests`.
+SELECT_EVALUATED_SCANS = (
     select(
-        _requests.c.id,
+        *(column for column in _requests.c if column.key != "student_id"),
         _student_id.label("student_id"),
-        select_student_name(_student_id).label("student_name"),
+        _student_name.label("student_name"),
         select_student_bus_id(_student_id, _requests.c.service_date).label("student_bus_id"),
-        (_card.c.retired_at <= _requests.c.occurred_at).label("is_card_retired"),
-        _inactive_period.is_not(None).label("is_student_inactive"),
-        *build_access_columns(_requests.c.staff_id, _requests.c.bus_id, _requests.c.service_date),
+        _status.label("status"),
+        _reason_code.label("reason_code"),
+        _refusal_code.label("refusal_code"),
     )
     .outerjoin_from(_requests, _card, true())
     .outerjoin(_link, true())
 )
 
 
-async def evaluate_scans(
-    executor: Executor, *, caller: Caller, requests: Sequence[ScanRequest]
-) -> list[EvaluatedScan]:
-    """Evaluate `requests`, whose ids are distinct. Raises if any of them is not permitted."""
-    authors = await _resolve_authors(executor, caller=caller, requests=requests)
-    parameters = [
-        {
-            **request.model_dump(by_alias=False),
-            "staff_id": authors[request.staff_id].id,
-            "occurred_at": request.occurred_at,
-        }
-        for request in requests
-    ]
-    result = await executor.execute(_SELECT_FACTS, {"requests": parameters})
-    facts_by_id = {facts["id"]: facts for facts in result.mappings()}
-    return [
-        _evaluate_scan(request, facts_by_id[request.id], authors[request.staff_id], caller)
-        for request in requests
-    ]
+def build_request_row(request: ScanRequest, *, author: Author, caller: Caller) -> RequestRow:
+    return request.model_dump(by_alias=False) | {
+        "source": ScanSource.CARD if request.card_uid else ScanSource.MANUAL,
+        "occurred_at": request.occurred_at,
+        "staff_id": author.id,
+        "role": author.role,
+        "uploaded_by": caller.id,
+    }
 
 
-async def _resolve_authors(
-    executor: Executor, *, caller: Caller, requests: Sequence[ScanRequest]
-) -> dict[UUID | None, Author]:
-    authors = {}
-    for staff_id in {request.staff_id for request in requests}:
-        item_times = [request.occurred_at for request in requests if request.staff_id == staff_id]
-        authors[staff_id] = await resolve_author(
-            executor, caller=caller, staff_id=staff_id, item_times=item_times
-        )
-    return authors
-
-
-def _evaluate_scan(
-    request: ScanRequest, facts: RowMapping, author: Author, caller: Caller
-) -> EvaluatedScan:
-    author.check_bus_access(
-        request.bus_id, is_assigned=facts["is_assigned"], bus_exists=facts["bus_exists"]
-    )
-    if request.student_id is not None and facts["student_name"] is None:
-        message = f"No student has id={request.student_id}"
-        raise ApiError(HTTPStatus.NOT_FOUND, ErrorCode.STUDENT_NOT_FOUND, message)
-    status, reason_code = _decide_status(facts)
-    return EvaluatedScan(
-        id=request.id,
-        client_id=request.client_id,
-        card_uid=request.card_uid,
-        student_id=facts["student_id"],
-        student_name=facts["student_name"],
-        student_bus_id=facts["student_bus_id"],
-        bus_id=request.bus_id,
-        service_date=request.service_date,
-        trip=request.trip,
-        action=request.action,
-        source=ScanSource.CARD if request.card_uid else ScanSource.MANUAL,
-        scanned_at=request.scanned_at,
-        occurred_at=request.occurred_at,
-        staff_id=author.id,
-        uploaded_by=caller.id,
-        status=status,
-        reason_code=reason_code,
-    )
-
-
-def _decide_status(facts: RowMapping) -> tuple[ScanStatus, RejectionReason | None]:
-    if facts["is_card_retired"]:
-        return ScanStatus.REJECTED, RejectionReason.CARD_RETIRED
-    if facts["student_id"] is None:
-        return ScanStatus.UNKNOWN_CARD, None
-    if facts["is_student_inactive"]:
-        return ScanStatus.REJECTED, RejectionReason.STUDENT_INACTIVE
-    return ScanStatus.ACCEPTED, None
+async def evaluate_scans(executor: Executor, requests: list[RequestRow]) -> list[EvaluatedScan]:
+    """Return the scans in the order of `requests`, or raise if any of them is refused."""
+    rows = (await executor.execute(SELECT_EVALUATED_SCANS, {"requests": requests})).all()
+    for row in rows:
+        raise_for_refusal(row.refusal_code, bus_id=row.bus_id)
+        if row.refusal_code == ErrorCode.STUDENT_NOT_FOUND:
+            message = f"No student has id={row.student_id}"
+            raise ApiError(HTTPStatus.NOT_FOUND, ErrorCode.STUDENT_NOT_FOUND, message)
+    scans_by_id = {row.id: EvaluatedScan.model_validate(row._asdict()) for row in rows}
+    return [scans_by_id[request["id"]] for request in requests]

@@ -28,7 +28,7 @@ async def publish_trips(
     all_counts = await count_trips(context.connection, clock=context.clock, keys=keys)
     counts_by_trip = dict(zip(keys, all_counts, strict=True))
     updates = [
-        CountsUpdateEvent(**counts.model_dump(), scans=scans_by_trip[key])
+        CountsUpdateEvent(**vars(counts), scans=scans_by_trip[key])
         for key, counts in counts_by_trip.items()
     ]
     context.background_tasks.add_task(context.publisher.emit_counts_updates, updates)

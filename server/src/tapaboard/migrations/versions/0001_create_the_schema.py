@@ -118,7 +118,7 @@ def create_student_tables() -> None:
         sa.Column("end_date", sa.Date),
         sa.CheckConstraint("end_date >= start_date", name="date_order"),
         postgresql.ExcludeConstraint(
-            ("student_id", "="),
+            (sa.text("(student_id::text)"), "="),
             (sa.text("daterange(start_date, end_date, '[]')"), "&&"),
             name="ex_bus_memberships_overlap",
         ),
