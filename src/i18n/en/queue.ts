@@ -14,6 +14,7 @@ export const queue = {
   failedSection: 'Needs your attention',
   pendingSection: 'Waiting to send',
   states: { pending: 'Pending', sending: 'Sending', failed: 'Failed' },
+  noConnection: 'No connection. These are sent as soon as it returns.',
   sendNow: 'Send now',
   sent: 'Scans sent',
   stillPending: 'Could not send yet. Your scans are safe on this phone.',

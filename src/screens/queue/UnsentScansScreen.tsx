@@ -61,7 +61,11 @@ export function UnsentScansScreen(): ReactElement {
           delayReasonCode && (
             <Banner
               tone="warning"
-              message={getErrorMessage({ code: delayReasonCode })}
+              message={
+                delayReasonCode === 'no_response'
+                  ? t('queue.noConnection')
+                  : getErrorMessage({ code: delayReasonCode })
+              }
             />
           )
         }

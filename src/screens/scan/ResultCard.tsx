@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Animated, StyleSheet, View } from 'react-native';
+import { Animated, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { IconDisc } from '../../components/icons/IconDisc';
 import { READER_PANEL_HEIGHT } from '../../components/nfc/ReaderPanel';
 import { Typography } from '../../components/text/Typography';
@@ -17,11 +17,20 @@ import {
 import type { ScanResult } from '../../services/scans/scan-result';
 import { RADII, SIZES, SPACING } from '../../themes/geometry';
 import { useTheme } from '../../themes/ThemeProvider';
+import type { TextVariant } from '../../themes/typography';
 import { ReboardButton, UndoButton } from './ResultButtons';
 import { ResultDetails } from './ResultDetails';
 
 const ENTRANCE_ANIMATION = { initialValue: 0.94, durationMs: 150 };
-const MAX_DISPLAY_SIZE_LENGTH = 20;
+
+/** Returns the largest type size that fits `text` in about two lines. */
+function getNameVariant(text: string, windowWidth: number): TextVariant {
+  const widthPerCharacter = windowWidth / text.length;
+  if (widthPerCharacter >= 21) {
+    return 'display';
+  }
+  return widthPerCharacter >= 10 ? 'title' : 'heading';
+}
 
 interface ResultCardProps {
   result: ScanResult;
@@ -31,6 +40,7 @@ interface ResultCardProps {
 export function ResultCard({ result }: ResultCardProps): ReactElement {
   const { t } = useTranslation();
   const { fills } = useTheme();
+  const { width: windowWidth } = useWindowDimensions();
   const scale = useAnimatedNumber(1, ENTRANCE_ANIMATION);
   const { icon, fillName } = OUTCOME_APPEARANCES[result.outcome];
   const fill = fills[fillName];
@@ -67,9 +77,7 @@ export function ResultCard({ result }: ResultCardProps): ReactElement {
       </View>
       <View>
         <Typography
-          variant={
-            mainText.length > MAX_DISPLAY_SIZE_LENGTH ? 'title' : 'display'
-          }
+          variant={getNameVariant(mainText, windowWidth)}
           color={fill.foreground}
         >
           {mainText}
