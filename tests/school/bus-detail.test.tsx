@@ -6,6 +6,7 @@ import { advanceTime } from '../support/test-clock';
 import {
   createAttentionStatus,
   createPhoneWithStatuses,
+  createStatus,
   getBus,
   getTimestamp,
   openBusDetail,
@@ -80,9 +81,18 @@ test('adds a student who boards while it is open', async () => {
   expect(queryStudentRow(OTHER_STUDENT)).toBeOnTheScreen();
 });
 
-test('expands a long list of students', async () => {
+test('names every student of a trip that needs attention', async () => {
   const phone = createPhoneWithRider();
   STUDENTS.slice(1, 6).forEach(student => recordScan(phone, student));
+
+  await openBusDetail(phone);
+
+  expect(screen.getAllByText(/^Boarded 06:49/)).toHaveLength(6);
+});
+
+test('expands the students of a trip in progress', async () => {
+  const phone = createPhoneWithStatuses([createStatus('4', { onBusCount: 6 })]);
+  STUDENTS.slice(0, 6).forEach(student => recordScan(phone, student));
   await openBusDetail(phone);
 
   await pressButton('Show all 6');
@@ -109,10 +119,20 @@ test('opens End trip for yesterday’s trip', async () => {
   ).toBeOnTheScreen();
 });
 
+test('does not open End trip when the trip’s scans cannot be loaded', async () => {
+  const phone = await openBusDetail(createPhoneWithRider());
+  await phone.setOnline(false);
+
+  await pressButton('End trip: Morning');
+
+  expect(screen.getByText(/^No connection/)).toBeOnTheScreen();
+  expect(screen.queryByText('Everyone is off the bus')).toBeNull();
+});
+
 test('does not offer End trip before the first scan', async () => {
   await openBusDetail();
 
-  expect(screen.getByText(/no scans yet/)).toBeOnTheScreen();
+  expect(screen.getByText('No scans yet')).toBeOnTheScreen();
   expect(screen.queryByRole('button', { name: /^End trip/ })).toBeNull();
 });
 

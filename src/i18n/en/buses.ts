@@ -3,7 +3,7 @@ export const buses = {
   add: 'Add bus',
   nameWithRoute: 'Bus {{number}} · {{routeName}}',
   empty: 'No buses yet',
-  emptyHint: 'Add your first bus to follow its trips here.',
+  emptyHint: 'Add a bus to follow its trips here.',
   sections: {
     needsAttention: 'Needs attention',
     inProgress: 'On the road',
@@ -19,9 +19,10 @@ export const buses = {
     endedAt: 'Ended {{time}}',
     noAttendant: 'No attendant',
     boarded: '{{boarded}} of {{rosterSize}} boarded',
-    lastScan: 'last scan {{time}}',
-    lastScanMinutesAgo: 'last scan {{time}}, {{minutes}} min ago',
-    noScans: 'no scans yet',
+    lastScan: 'Last scan {{time}}',
+    lastScanMinutesAgo: 'Last scan {{time}}, {{minutes}} min ago',
+    noScans: 'No scans yet',
+    noStudents: 'No students',
     moreNames: '{{names}} and {{count}} more',
   },
   alert: {
@@ -30,9 +31,10 @@ export const buses = {
   },
   detail: {
     noRoute: 'No route name',
+    route: 'Route',
     trips: 'Trips',
     attentionHint:
-      'The attendant’s phone may only be offline. Call them, and have the bus checked.',
+      'Call the attendant and have the bus checked. Their phone may only be offline.',
     showAll: 'Show all {{count}}',
     namesFailed: 'Could not load who is on the bus.',
     endTrip: 'End trip: {{trip}}',
@@ -45,7 +47,7 @@ export const buses = {
     numberRequired: 'Enter the bus number',
     routeName: 'Route name (optional)',
     inService: 'In service',
-    inServiceHint: 'A bus out of service keeps its History',
+    inServiceHint: 'History is kept either way',
     added: 'Bus {{number}} added',
     saved: 'Bus {{number}} saved',
   },
@@ -63,10 +65,11 @@ export const buses = {
     overridden: 'on bus {{number}} today',
     end: 'End',
     endLabel: 'End assignment: {{title}}',
-    endTitle: 'Take {{name}} off bus {{number}}?',
+    endTitle: 'End this assignment?',
     endMessage:
-      'This assignment ends now. Scans that are still on their phone are sent as usual.',
+      '{{name}} is taken off bus {{number}}. Scans that are still on their phone are sent as usual.',
     endConfirm: 'End assignment',
+    endCancel: 'Keep assignment',
     ended: 'Assignment ended',
   },
   assignmentForm: {

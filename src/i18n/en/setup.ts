@@ -7,15 +7,15 @@ export const setup = {
   steps: {
     bus: { title: 'Add a bus', hint: 'Its number and route' },
     students: { title: 'Add students', hint: 'Who rides each bus' },
-    cards: { title: 'Register cards', hint: 'Tap each new card on this phone' },
+    cards: { title: 'Register cards', hint: 'Tap each new card once' },
     links: {
       title: 'Link cards to students',
-      hint: 'Open a student, then tap their card',
+      hint: 'One card for each student',
     },
     attendant: { title: 'Add an attendant', hint: 'Who scans on the bus' },
     assignment: {
       title: 'Assign a bus',
-      hint: 'The attendant can then start scanning',
+      hint: 'Then scanning can start',
     },
   },
   staleData: {

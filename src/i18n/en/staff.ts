@@ -50,18 +50,21 @@ export const staff = {
   disable: {
     label: 'Disable account',
     hint: 'Signs them out on every phone',
-    title: 'Disable {{name}}?',
+    title: 'Disable this account?',
     message:
-      'They are signed out and cannot sign in again until you enable the account. Their scans stay in History.',
+      '{{name}} is signed out and cannot sign in again until you enable the account. Their scans stay in History.',
     confirm: 'Disable',
+    cancel: 'Keep enabled',
     saved: '{{name}} disabled',
   },
   enable: {
     label: 'Enable account',
     hint: 'Lets them sign in again',
-    title: 'Enable {{name}}?',
-    message: 'Their password and their bus assignments apply again.',
+    title: 'Enable this account?',
+    message:
+      '{{name}} can sign in again, with the same password and bus assignments.',
     confirm: 'Enable',
+    cancel: 'Keep disabled',
     saved: '{{name}} enabled',
   },
   rules: {

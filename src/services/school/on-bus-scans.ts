@@ -5,7 +5,7 @@ import { toLedgerScan } from '../scans/scan-records';
 import { buildStudentDirectory } from '../scans/student-directory';
 import { getTripKey, type TripRef } from '../scans/trip-ref';
 
-/** Returns the Board of each student who is on the bus in `tripRef`, oldest first. */
+/** Returns the Board of each student who is on the bus in `tripRef`, ordered by name. */
 export function findOnBusScans(scans: Scan[], tripRef: TripRef): KnownScan[] {
   const scansById = Object.fromEntries(
     scans.map(scan => [scan.id, toLedgerScan(scan)]),
@@ -14,5 +14,9 @@ export function findOnBusScans(scans: Scan[], tripRef: TripRef): KnownScan[] {
   const knownScans = combineScans(scansById, [], buildStudentDirectory([], []));
   const activity = groupByTrip(knownScans, []).get(getTripKey(tripRef));
   const onBusEvents = activity ? getOnBusEvents(activity) : [];
-  return knownScans.filter(scan => onBusEvents.includes(scan));
+  return knownScans
+    .filter(scan => onBusEvents.includes(scan))
+    .sort((first, second) =>
+      (first.studentName ?? '').localeCompare(second.studentName ?? ''),
+    );
 }

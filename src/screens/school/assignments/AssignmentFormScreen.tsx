@@ -110,6 +110,11 @@ function AssignmentForm({
           description: describeMember(member, period.startDate),
         }))}
       />
+      <AssignmentNotice
+        staffId={staffId}
+        busId={busId}
+        startDate={period.startDate}
+      />
       <ControlledSelectField
         control={control}
         name="busId"
@@ -119,11 +124,6 @@ function AssignmentForm({
         emptyMessage={t('buses.assignmentForm.noBuses')}
         icon={BusFront}
         options={buses.filter(bus => bus.active).map(toBusOption)}
-      />
-      <AssignmentNotice
-        staffId={staffId}
-        busId={busId}
-        startDate={period.startDate}
       />
     </FormScreen>
   );

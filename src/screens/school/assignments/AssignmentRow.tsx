@@ -98,9 +98,10 @@ export function AssignmentRow({
       {isSheetOpen && (
         <MutationSheet
           isDestructive
-          title={t('buses.assignments.endTitle', { name, number })}
-          message={t('buses.assignments.endMessage')}
+          title={t('buses.assignments.endTitle')}
+          message={t('buses.assignments.endMessage', { name, number })}
           confirmLabel={t('buses.assignments.endConfirm')}
+          cancelLabel={t('buses.assignments.endCancel')}
           successMessage={t('buses.assignments.ended')}
           sendMutation={() => endAssignment(assignment.id)}
           onClose={() => setIsSheetOpen(false)}

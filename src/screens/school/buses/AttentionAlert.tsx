@@ -3,6 +3,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { SectionHeading } from '../../../components/headers/SectionHeading';
 import { RetryBanner } from '../../../components/query/RetryBanner';
+import { selectIsOffline } from '../../../redux/selectors/session-selectors';
+import { useStoreSelector } from '../../../redux/store/hooks';
 import { getTripKey } from '../../../services/scans/trip-ref';
 import { BusCard } from './BusCard';
 import { useTripStatuses } from './useTripStatuses';
@@ -13,6 +15,7 @@ const MAX_CARD_COUNT = 3;
 export function AttentionAlert(): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const isOffline = useStoreSelector(selectIsOffline);
   const { data = [], error, refetch } = useTripStatuses();
   const statuses = data.filter(status => status.needsAttention);
   const seeAllAction = {
@@ -20,7 +23,8 @@ export function AttentionAlert(): ReactElement {
     onPress: () => navigation.navigate('Buses'),
   };
   // The Dashboard's offline banner already explains a missing response.
-  const isFailureShown = error !== undefined && error.code !== 'no_response';
+  const isFailureShown =
+    error !== undefined && !(isOffline && error.code === 'no_response');
 
   return (
     <>

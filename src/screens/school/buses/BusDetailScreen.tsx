@@ -44,13 +44,16 @@ function BusDetail({ bus, statuses }: BusDetailProps): ReactElement {
   return (
     <>
       {attentionStatuses.length > 0 && (
-        <Banner
-          tone="danger"
-          icon={TriangleAlert}
-          message={t('buses.detail.attentionHint')}
-        />
+        <>
+          <Banner
+            tone="danger"
+            icon={TriangleAlert}
+            message={t('buses.detail.attentionHint')}
+          />
+          {attentionStatuses.map(renderTripCard)}
+          <SectionHeading title={t('buses.detail.route')} />
+        </>
       )}
-      {attentionStatuses.map(renderTripCard)}
       <ListGroup>
         <ListRow
           title={bus.routeName || t('buses.detail.noRoute')}

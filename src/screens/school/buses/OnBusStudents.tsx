@@ -40,13 +40,19 @@ function StudentRow({ scan }: StudentRowProps): ReactElement {
 
 interface OnBusStudentsProps {
   counts: Counts;
+  isCollapsible: boolean;
 }
 
 /** Expects a Surface as its parent, and extends its rows to that Surface's edges. */
-export function OnBusStudents({ counts }: OnBusStudentsProps): ReactElement {
+export function OnBusStudents({
+  counts,
+  isCollapsible,
+}: OnBusStudentsProps): ReactElement {
   const { t } = useTranslation();
   const query = useOnBusScans(counts);
-  const [maxRowCount, setMaxRowCount] = useState(COLLAPSED_ROW_COUNT);
+  const [isExpanded, setIsExpanded] = useState(false);
+  const maxRowCount =
+    isCollapsible && !isExpanded ? COLLAPSED_ROW_COUNT : Infinity;
 
   return (
     <QuerySection
@@ -65,7 +71,7 @@ export function OnBusStudents({ counts }: OnBusStudentsProps): ReactElement {
             <View style={styles.link}>
               <LinkButton
                 label={t('buses.detail.showAll', { count: scans.length })}
-                onPress={() => setMaxRowCount(Infinity)}
+                onPress={() => setIsExpanded(true)}
               />
             </View>
           )}

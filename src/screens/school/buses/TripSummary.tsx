@@ -7,7 +7,7 @@ import { selectServiceDate } from '../../../redux/selectors/session-selectors';
 import { useStoreSelector } from '../../../redux/store/hooks';
 import type { TripStatus } from '../../../services/school/trip-status';
 import { SPACING } from '../../../themes/geometry';
-import { getProgressText } from './bus-text';
+import { getBoardedText, getLastScanText } from './bus-text';
 import { TripBadge } from './TripBadge';
 
 interface TripSummaryProps {
@@ -25,31 +25,47 @@ export function TripSummary({
   const today = useStoreSelector(selectServiceDate);
   return (
     <View style={styles.summary}>
-      <View style={styles.heading}>
-        <View style={styles.titles}>
-          <Typography variant="label">{title}</Typography>
-          {subtitle ? (
-            <Typography variant="caption" tone="neutral" numberOfLines={2}>
-              {subtitle}
-            </Typography>
-          ) : null}
+      <View style={styles.titles}>
+        <View style={styles.titleRow}>
+          <Typography variant="label" numberOfLines={2} style={styles.title}>
+            {title}
+          </Typography>
+          <TripBadge status={status} />
         </View>
-        <TripBadge status={status} />
+        {subtitle ? (
+          <Typography variant="caption" tone="neutral" numberOfLines={2}>
+            {subtitle}
+          </Typography>
+        ) : null}
       </View>
       <ProgressBar
         aria-label={t('scan.boardingProgress')}
         value={status.counts.boarded}
         total={status.counts.rosterSize}
       />
-      <Typography variant="caption" tone="neutral">
-        {getProgressText(status, today)}
-      </Typography>
+      <View style={styles.captions}>
+        <Typography variant="caption" tone="neutral">
+          {getBoardedText(status.counts)}
+        </Typography>
+        {status.counts.completedAt === null && (
+          <Typography variant="caption" tone="neutral">
+            {getLastScanText(status, today)}
+          </Typography>
+        )}
+      </View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   summary: { gap: SPACING.small },
-  heading: { flexDirection: 'row', alignItems: 'center', gap: SPACING.small },
-  titles: { flex: 1 },
+  titles: { gap: 2 },
+  titleRow: { flexDirection: 'row', alignItems: 'center', gap: SPACING.small },
+  title: { flex: 1 },
+  captions: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    columnGap: SPACING.gap,
+  },
 });

@@ -26,7 +26,7 @@ export function getAttendantNames({ attendants }: TripStatus): string {
   return attendants.map(({ displayName }) => displayName).join(', ');
 }
 
-function getLastScanText(
+export function getLastScanText(
   { counts, needsAttention }: TripStatus,
   today: string,
 ): string {
@@ -45,13 +45,10 @@ function getLastScanText(
     : i18n.t('buses.status.lastScan', { time });
 }
 
-/** `35 of 38 boarded · last scan 07:12` */
-export function getProgressText(status: TripStatus, today: string): string {
-  const { boarded, rosterSize, completedAt } = status.counts;
-  const boardedText = i18n.t('buses.status.boarded', { boarded, rosterSize });
-  return completedAt === null
-    ? `${boardedText} · ${getLastScanText(status, today)}`
-    : boardedText;
+export function getBoardedText({ boarded, rosterSize }: Counts): string {
+  return rosterSize === 0
+    ? i18n.t('buses.status.noStudents')
+    : i18n.t('buses.status.boarded', { boarded, rosterSize });
 }
 
 /** `Ada, Ben, Cy and 2 more` */

@@ -53,9 +53,10 @@ export function AccessActions({ member }: AccessActionsProps): ReactElement {
       {pendingChange && (
         <MutationSheet
           isDestructive={pendingChange === 'disable'}
-          title={t(`staff.${pendingChange}.title`, { name })}
-          message={t(`staff.${pendingChange}.message`)}
+          title={t(`staff.${pendingChange}.title`)}
+          message={t(`staff.${pendingChange}.message`, { name })}
           confirmLabel={t(`staff.${pendingChange}.confirm`)}
+          cancelLabel={t(`staff.${pendingChange}.cancel`)}
           successMessage={t(`staff.${pendingChange}.saved`, { name })}
           sendMutation={() =>
             updateStaff({ id, active: pendingChange === 'enable' })
