@@ -45,6 +45,8 @@ export const scanResultsSlice = createSlice({
         if (payload.kind === 'scan') {
           state.shownResultId = payload.id;
           state.awaitedScanIds.push(payload.id);
+        } else if (payload.kind === 'completion') {
+          state.shownResultId = null;
         }
       })
       .addCase(duplicateReadRecorded, (state, { payload }) => {

@@ -46,3 +46,12 @@ test('an aborted search returns no matches', async () => {
 
   expect(matches).toEqual([]);
 });
+
+test('an exact match hides similar roster numbers', async () => {
+  const matches = await createStudentSearch(STUDENTS)(
+    '1015',
+    new AbortController().signal,
+  );
+
+  expect(matches).toHaveLength(1);
+});

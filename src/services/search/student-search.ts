@@ -13,6 +13,8 @@ export type StudentSearch<Student> = (
 const CHUNK_SIZE = 250;
 const MAX_BLOCKING_MS = 16;
 const MAX_QUERY_LENGTH = 64;
+// Allows one wrong character in three.
+const TYPO_THRESHOLD = 0.34;
 
 const FUSE_OPTIONS: IFuseOptions<SearchableStudent> = {
   keys: [
@@ -24,7 +26,6 @@ const FUSE_OPTIONS: IFuseOptions<SearchableStudent> = {
       getFn: student => student.fullName.split(' ').reverse().join(' '),
     },
   ],
-  threshold: 0.34,
   ignoreDiacritics: true,
   ignoreLocation: true,
   ignoreFieldNorm: true,
@@ -36,22 +37,20 @@ function yieldToEventLoop(): Promise<void> {
   return new Promise(resolve => setTimeout(resolve, 0));
 }
 
-/**
- * Returns a fuzzy search by name or roster number, best match first. It works
- * in chunks and yields between them, so a large school never blocks typing.
- */
-export function createStudentSearch<Student extends SearchableStudent>(
+/** Works in chunks and yields between them, so a large school never blocks typing. */
+function createChunkedSearch<Student extends SearchableStudent>(
   students: Student[],
+  threshold: number,
 ): StudentSearch<Student> {
   const chunkIndexes = new Map<number, Fuse<Student>>();
 
   function getChunkIndex(offset: number): Fuse<Student> {
     const index =
       chunkIndexes.get(offset) ??
-      new Fuse<Student>(
-        students.slice(offset, offset + CHUNK_SIZE),
-        FUSE_OPTIONS,
-      );
+      new Fuse<Student>(students.slice(offset, offset + CHUNK_SIZE), {
+        ...FUSE_OPTIONS,
+        threshold,
+      });
     chunkIndexes.set(offset, index);
     return index;
   }
@@ -73,5 +72,22 @@ export function createStudentSearch<Student extends SearchableStudent>(
     return matches
       .sort((first, second) => (first.score ?? 0) - (second.score ?? 0))
       .map(match => match.item);
+  };
+}
+
+/**
+ * Returns a search by name or roster number, best match first. It ignores
+ * accents, and allows typos only when no student matches exactly.
+ */
+export function createStudentSearch<Student extends SearchableStudent>(
+  students: Student[],
+): StudentSearch<Student> {
+  const searchExactly = createChunkedSearch(students, 0);
+  const searchWithTypos = createChunkedSearch(students, TYPO_THRESHOLD);
+  return async (query, signal) => {
+    const exactMatches = await searchExactly(query, signal);
+    return exactMatches.length > 0
+      ? exactMatches
+      : searchWithTypos(query, signal);
   };
 }
