@@ -2,7 +2,7 @@ import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement } from 'react';
 import { Animated, StyleSheet, View } from 'react-native';
 import { usePulse } from '../../hooks/usePulse';
-import { applyOpacity, type Tone } from '../../themes/theme';
+import type { Tone } from '../../themes/theme';
 import { useTheme } from '../../themes/ThemeProvider';
 import { Disc } from './Disc';
 
@@ -28,7 +28,7 @@ export function HaloIcon({
       <Animated.View
         style={[StyleSheet.absoluteFill, { transform: [{ scale }] }]}
       >
-        <Disc size={size} color={applyOpacity(foreground, 0.08)} />
+        <Disc size={size} color={background} style={styles.halo} />
       </Animated.View>
       <Disc size={size * 0.7} color={background}>
         <Icon size={size / 3} color={foreground} />
@@ -38,6 +38,7 @@ export function HaloIcon({
 }
 
 const styles = StyleSheet.create({
+  halo: { opacity: 0.55 },
   container: {
     alignSelf: 'center',
     alignItems: 'center',

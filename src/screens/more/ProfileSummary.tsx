@@ -29,6 +29,6 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: SPACING.small,
     paddingTop: SPACING.gutter,
-    paddingBottom: SPACING.tiny,
+    paddingBottom: SPACING.small,
   },
 });
