@@ -100,6 +100,15 @@ test('a failed request can be retried', async () => {
   expect(screen.getByText(AMARA.cardUid)).toBeOnTheScreen();
 });
 
+test('a student who is opened offline shows the cached card', async () => {
+  const phone = await openMoreEntry('Cards & Students');
+  await phone.setOnline(false);
+  await selectStudent(AMARA);
+
+  expect(screen.getByText(AMARA.cardUid)).toBeOnTheScreen();
+  expect(screen.getByText(/^No connection/)).toBeOnTheScreen();
+});
+
 test('offline, the loaded student is marked as possibly out of date', async () => {
   const phone = await openStudent(AMARA);
   await phone.setOnline(false);

@@ -36,7 +36,7 @@ export const students = {
     noTripsHint: 'Every Board and Drop appears here.',
     today: 'Today',
     board: 'Boarded bus {{busNumber}}',
-    drop: 'Dropped from bus {{busNumber}}',
+    drop: 'Dropped from bus\u00a0{{busNumber}}',
     undone: 'Undone',
     duplicate: 'Repeat scan',
     rejected: 'Rejected',

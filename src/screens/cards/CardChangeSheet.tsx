@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import { MutationSheet } from '../../components/query/MutationSheet';
 import {
   useLinkCardMutation,
@@ -8,6 +9,7 @@ import {
   type Card,
 } from '../../redux/api/cards-api';
 import type { StudentDetail } from '../../redux/api/students-api';
+import { SPACING } from '../../themes/geometry';
 import { CardSummary } from './CardSummary';
 
 export interface CardChange {
@@ -50,7 +52,13 @@ export function CardChangeSheet({
       successMessage={t(`cards.${action}.saved`)}
       sendMutation={sendMutation}
     >
-      <CardSummary card={card} />
+      <View style={styles.card}>
+        <CardSummary card={card} />
+      </View>
     </MutationSheet>
   );
 }
+
+const styles = StyleSheet.create({
+  card: { paddingVertical: SPACING.small },
+});

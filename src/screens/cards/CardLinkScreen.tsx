@@ -2,17 +2,14 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/buttons/Button';
 import { StackHeader } from '../../components/headers/StackHeader';
-import { Avatar } from '../../components/icons/Avatar';
 import { ScrollScreen } from '../../components/layout/ScrollScreen';
-import { ListGroup } from '../../components/list-items/ListGroup';
-import { ListRow } from '../../components/list-items/ListRow';
 import { OfflineBanner } from '../../components/sync/OfflineBanner';
-import { Typography } from '../../components/text/Typography';
 import { getErrorMessage } from '../../i18n/error-text';
 import { i18n } from '../../i18n/i18n';
 import type { RootScreenProps } from '../../navigation/route-types';
 import { useLazyFindCardQuery, type Card } from '../../redux/api/cards-api';
 import { CardChangeSheet, type CardChange } from './CardChangeSheet';
+import { CardLinkDetails } from './CardLinkDetails';
 import { CardPrompt } from './CardPrompt';
 
 function describeUnavailableCard(card: Card | null, studentId: string): string {
@@ -76,16 +73,7 @@ export function CardLinkScreen({
         isEnabled={change === null}
         checkCard={checkCard}
       />
-      <ListGroup>
-        <ListRow
-          title={student.fullName}
-          subtitle={t('students.rosterLine', student)}
-          leading={<Avatar name={student.fullName} />}
-        />
-      </ListGroup>
-      <Typography variant="caption" tone="neutral" isCentered>
-        {t('cards.spareCardHint')}
-      </Typography>
+      <CardLinkDetails student={student} />
       {change && (
         <CardChangeSheet
           change={change}

@@ -8,17 +8,23 @@ import type { Card } from '../../redux/api/cards-api';
 import { SPACING } from '../../themes/geometry';
 import { formatDateWithYear } from '../../utils/format-time';
 
+/** The card cache knows only the UID of a linked card. */
+type KnownCard = Pick<Card, 'uid'> & Partial<Card>;
+
 interface CardSummaryProps {
   /** Null describes a student who has no card. */
-  card: Card | null;
+  card: KnownCard | null;
 }
 
 export function CardSummary({ card }: CardSummaryProps): ReactElement {
   const { t } = useTranslation();
 
-  function describeCard({ label, linkedAt }: Card): string {
-    if (!linkedAt) {
+  function describeCard({ label, linkedAt, status }: KnownCard): string {
+    if (status === 'unlinked') {
       return label ?? t('cards.noLabel');
+    }
+    if (!linkedAt) {
+      return t('students.badges.linked');
     }
     const date = formatDateWithYear(linkedAt);
     return label

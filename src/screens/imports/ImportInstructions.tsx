@@ -3,7 +3,7 @@ import Nfc from 'lucide-react-native/icons/nfc';
 import Users from 'lucide-react-native/icons/users';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import { Button } from '../../components/buttons/Button';
 import { EmptyState } from '../../components/feedback/EmptyState';
 import { SectionHeading } from '../../components/headers/SectionHeading';
@@ -61,9 +61,11 @@ export function ImportInstructions({
       />
       <SectionHeading title={t('imports.start.header')} />
       <Surface>
-        <Typography selectable variant="mono" tone="success">
-          {columns.join(',')}
-        </Typography>
+        <ScrollView horizontal>
+          <Typography selectable variant="mono" tone="success">
+            {columns.join(',')}
+          </Typography>
+        </ScrollView>
         {columns.map(column => (
           <View key={column}>
             <Typography variant="monoCaption">{column}</Typography>

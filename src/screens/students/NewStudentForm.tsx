@@ -7,10 +7,7 @@ import { Banner } from '../../components/feedback/Banner';
 import { FormScreen } from '../../components/query/FormScreen';
 import { OfflineBanner } from '../../components/sync/OfflineBanner';
 import { useFormSubmit } from '../../hooks/useFormSubmit';
-import {
-  useCreateStudentMutation,
-  type StudentDetail,
-} from '../../redux/api/students-api';
+import { useCreateStudentMutation } from '../../redux/api/students-api';
 import {
   selectCachedBuses,
   selectIsCardCacheLoaded,
@@ -30,7 +27,7 @@ export function NewStudentForm(): ReactElement {
   const form = useForm<StudentValues>({
     defaultValues: { fullName: '', rosterRef: '', busId: '' },
   });
-  const submission = useFormSubmit<StudentValues, StudentDetail>(form, {
+  const submission = useFormSubmit(form, {
     sendValues: values => createStudent(values),
     errorFields: { roster_ref_taken: 'rosterRef', bus_inactive: 'busId' },
     getSuccessMessage: () => t('students.form.added'),

@@ -10,6 +10,7 @@ import { QueryContent } from '../../components/query/QueryContent';
 import type { RootScreenProps } from '../../navigation/route-types';
 import { useGetStudentQuery } from '../../redux/api/students-api';
 import { StudentCardPanel } from '../cards/StudentCardPanel';
+import { CachedStudentSummary } from './CachedStudentSummary';
 import { InactiveBanner } from './InactiveBanner';
 import { RecentTrips } from './RecentTrips';
 import { StudentSummary } from './StudentSummary';
@@ -49,6 +50,9 @@ export function StudentDetailScreen({
         />
       }
     >
+      {query.error && !query.data && (
+        <CachedStudentSummary studentId={studentId} />
+      )}
       <QueryContent
         query={query}
         skeleton={<SkeletonCards heights={SKELETON_HEIGHTS} />}

@@ -2,10 +2,10 @@ import BusFront from 'lucide-react-native/icons/bus-front';
 import Hash from 'lucide-react-native/icons/hash';
 import User from 'lucide-react-native/icons/user';
 import type { ReactElement } from 'react';
-import { useController, type UseFormReturn } from 'react-hook-form';
+import { useFormState, type UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { ControlledSelectField } from '../../components/inputs/ControlledSelectField';
 import { ControlledTextField } from '../../components/inputs/ControlledTextField';
-import { SelectField } from '../../components/inputs/SelectField';
 import type { StudentDetail } from '../../redux/api/students-api';
 import { selectCachedBuses } from '../../redux/selectors/card-cache-selectors';
 import { useStoreSelector } from '../../redux/store/hooks';
@@ -28,12 +28,8 @@ interface StudentFieldsProps {
 function BusField({ form, student }: StudentFieldsProps): ReactElement {
   const { t } = useTranslation();
   const buses = useStoreSelector(selectCachedBuses);
-  const { field, fieldState } = useController({
-    control: form.control,
-    name: 'busId',
-    rules: { required: t('students.form.busRequired') },
-  });
-  const isMoving = student?.active && fieldState.isDirty;
+  const { dirtyFields } = useFormState({ control: form.control });
+  const isMoving = student?.active && dirtyFields.busId;
   const options = buses
     .filter(bus => bus.active || bus.id === student?.busId)
     .map(({ id, number, routeName }) => ({
@@ -43,16 +39,17 @@ function BusField({ form, student }: StudentFieldsProps): ReactElement {
     }));
 
   return (
-    <SelectField
+    <ControlledSelectField
+      control={form.control}
+      name="busId"
+      rules={{ required: t('students.form.busRequired') }}
       label={t('students.form.bus')}
       icon={BusFront}
       placeholder={t('students.form.chooseBus')}
       hint={isMoving ? t('students.form.moveHint') : undefined}
-      errorMessage={fieldState.error?.message}
+
       emptyMessage={t('students.form.noBuses')}
       options={options}
-      value={field.value}
-      onChange={field.onChange}
     />
   );
 }

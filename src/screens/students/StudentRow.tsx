@@ -1,10 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 import { Badge } from '../../components/badges/Badge';
 import { Avatar } from '../../components/icons/Avatar';
 import { ListRow } from '../../components/list-items/ListRow';
 import type { Student } from '../../redux/selectors/student-selectors';
+
+// On a narrower screen, the chevron makes ordinary names wrap.
+const MIN_WIDTH_FOR_CHEVRON = 360;
 
 interface StudentRowProps {
   student: Student;
@@ -25,9 +29,10 @@ function StudentBadge({ student }: StudentRowProps): ReactElement {
 function StudentRowView({ student }: StudentRowProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const { width, fontScale } = useWindowDimensions();
   return (
     <ListRow
-      hasChevron
+      hasChevron={width / fontScale >= MIN_WIDTH_FOR_CHEVRON}
       title={student.fullName}
       subtitle={t('students.rosterLine', student)}
       leading={<Avatar name={student.fullName} />}

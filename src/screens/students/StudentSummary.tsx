@@ -33,11 +33,16 @@ function LocationBadge({ location }: LocationBadgeProps): ReactElement {
 }
 
 interface StudentSummaryProps {
-  student: StudentDetail;
+  student: Pick<StudentDetail, 'fullName' | 'rosterRef' | 'bus' | 'location'>;
 }
 
 export function StudentSummary({ student }: StudentSummaryProps): ReactElement {
   const { t } = useTranslation();
+  const { rosterRef, bus } = student;
+  const rosterLine = t('students.rosterLine', {
+    rosterRef,
+    busNumber: bus.number,
+  });
   return (
     <View style={styles.summary}>
       <Avatar name={student.fullName} size="large" />
@@ -45,9 +50,7 @@ export function StudentSummary({ student }: StudentSummaryProps): ReactElement {
         {student.fullName}
       </Typography>
       <Typography tone="neutral" isCentered>
-        {[t('students.rosterLine', student), student.bus.routeName]
-          .filter(Boolean)
-          .join(', ')}
+        {[rosterLine, bus.routeName].filter(Boolean).join(', ')}
       </Typography>
       {student.location && <LocationBadge location={student.location} />}
     </View>
