@@ -2,7 +2,7 @@
 
 import asyncio
 from collections.abc import AsyncIterator, Awaitable, Callable
-from contextlib import asynccontextmanager
+from contextlib import AbstractAsyncContextManager, asynccontextmanager
 from typing import Final, TypeVar
 
 from pydantic_core import to_json
@@ -37,22 +37,38 @@ class Database:
             skip_autocommit_rollback=True,
             pool_size=POOL_SIZE,
             max_overflow=0,
-            pool_timeout=CONNECTION_TIMEOUT_SECONDS,
             hide_parameters=True,
             json_serializer=lambda value: to_json(value).decode(),
         )
         self._transactional_engine = self.engine.execution_options(isolation_level=_ISOLATION_LEVEL)
+        # The pool lets a new request overtake the waiting ones, until some of those time out.
+        # A semaphore of the same size serves them in order.
+        self._semaphore = asyncio.Semaphore(POOL_SIZE)
 
-    def open_session(self) -> AsyncSession:
-        """Return an ORM session, whose changes are rolled back unless the caller commits."""
-        return AsyncSession(self._transactional_engine, expire_on_commit=False)
+    def open_session(self) -> AbstractAsyncContextManager[AsyncSession]:
+        """Open an ORM session, whose changes are rolled back unless the caller commits."""
+        return self._enter_in_order(
+            AsyncSession(self._transactional_engine, expire_on_commit=False)
+        )
 
-    def open_autocommit_connection(self) -> AsyncConnection:
-        """Return a connection that saves the BEGIN and COMMIT round trips of each statement."""
-        return self.engine.connect()
+    def open_autocommit_connection(self) -> AbstractAsyncContextManager[AsyncConnection]:
+        """Open a connection that saves the BEGIN and COMMIT round trips of each statement."""
+        return self._enter_in_order(self.engine.connect())
 
     async def close(self) -> None:
         await self.engine.dispose()
+
+    @asynccontextmanager
+    async def _enter_in_order(
+        self, context: AbstractAsyncContextManager[ResultT]
+    ) -> AsyncIterator[ResultT]:
+        async with asyncio.timeout(CONNECTION_TIMEOUT_SECONDS):
+            await self._semaphore.acquire()
+        try:
+            async with context as executor:
+                yield executor
+        finally:
+            self._semaphore.release()
 
 
 @asynccontextmanager

@@ -1,4 +1,5 @@
 import asyncio
+import sys
 import sysconfig
 from pathlib import Path
 
@@ -45,7 +46,8 @@ def start_server(start_process, database_url):
 
     async def start_server(*arguments, **variables):
         environment = build_environment(database_url) | variables
-        return await start_process("http", [TAPABOARD_SCRIPT, "serve", *arguments], environment)
+        command = [sys.executable, TAPABOARD_SCRIPT, "serve", *arguments]
+        return await start_process("http", command, environment)
 
     return start_server
 

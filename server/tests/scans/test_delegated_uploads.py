@@ -137,3 +137,15 @@ async def test_own_staff_id_is_allowed_for_an_item_of_any_time(upload_item, atte
     )
 
     assert response.status_code == 200
+
+
+async def test_void_without_a_time_takes_the_time_of_its_scan(
+    queued_item, sign_in_successor, bus, card
+):
+    author = {"staffId": str(queued_item["author"].id)}
+    successor = await sign_in_successor()
+    result = await successor.post_scan(bus, card, scannedAt=queued_item["item_time"], **author)
+
+    response = await successor.post(f"/scans/{result['scan']['id']}/void", json=author)
+
+    assert response.status_code == 200
