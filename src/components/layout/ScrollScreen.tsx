@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, Ref } from 'react';
 import {
   ScrollView,
   StyleSheet,
@@ -13,11 +13,13 @@ interface ScrollScreenProps extends ScreenProps {
   /** Enables pull-to-refresh, which spins until the returned promise settles. */
   onRefresh?(): unknown;
   contentStyle?: StyleProp<ViewStyle>;
+  scrollRef?: Ref<ScrollView>;
 }
 
 export function ScrollScreen({
   onRefresh,
   contentStyle,
+  scrollRef,
   children,
   ...screenProps
 }: ScrollScreenProps): ReactElement {
@@ -26,6 +28,7 @@ export function ScrollScreen({
     <Screen {...screenProps}>
       <ScrollView
         {...scrollProps}
+        ref={scrollRef}
         contentContainerStyle={[
           scrollProps.contentContainerStyle,
           styles.content,

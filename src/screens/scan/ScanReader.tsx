@@ -12,10 +12,14 @@ import { ResultCard } from './ResultCard';
 
 interface ScanReaderProps {
   tripRef: TripRef;
+  onCardRead(): void;
 }
 
 /** Reads cards, and shows the latest result or the reader's state. */
-export function ScanReader({ tripRef }: ScanReaderProps): ReactElement {
+export function ScanReader({
+  tripRef,
+  onCardRead,
+}: ScanReaderProps): ReactElement {
   const { t } = useTranslation();
   const dispatch = useStoreDispatch();
   const action = useStoreSelector(state => state.scanMode.action);
@@ -25,7 +29,10 @@ export function ScanReader({ tripRef }: ScanReaderProps): ReactElement {
   );
   const status = useCardReader({
     promptMessage: t('nfc.holdCard'),
-    onCardRead: uid => dispatch(processCurrentTripRead(uid)),
+    onCardRead(uid) {
+      onCardRead();
+      void dispatch(processCurrentTripRead(uid));
+    },
   });
   const isPanelVisible = result === null || status === 'unsupported';
 

@@ -1,6 +1,6 @@
-import type { ReactElement } from 'react';
+import { useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, type ScrollView } from 'react-native';
 import { LargeTitleHeader } from '../../components/headers/LargeTitleHeader';
 import { ScrollScreen } from '../../components/layout/ScrollScreen';
 import { QueueBadge } from '../../components/sync/QueueBadge';
@@ -23,7 +23,12 @@ export function ScanScreen(): ReactElement {
   const dispatch = useStoreDispatch();
   const bus = useStoreSelector(selectCurrentBus);
   const tripRef = useStoreSelector(selectCurrentTrip);
+  const scrollRef = useRef<ScrollView>(null);
   useDefaultTripOnFocus();
+
+  function scrollToResult(): void {
+    scrollRef.current?.scrollTo({ y: 0, animated: false });
+  }
 
   if (!bus || !tripRef) {
     return (
@@ -54,9 +59,10 @@ export function ScanScreen(): ReactElement {
         </>
       }
       contentStyle={styles.content}
+      scrollRef={scrollRef}
     >
       <ModeTabs />
-      <ScanReader tripRef={tripRef} />
+      <ScanReader tripRef={tripRef} onCardRead={scrollToResult} />
       <ScanBanners tripRef={tripRef} />
       <ScanProgress tripRef={tripRef} />
       <RecentScans tripRef={tripRef} />
