@@ -13,6 +13,7 @@ import {
 } from '../support/scan-helpers';
 import { AMARA, MATEO } from '../support/students';
 import { createPhone } from '../support/test-phone';
+import { withholdResponse } from '../support/test-server';
 
 async function openEndTripWithOneStudent() {
   const phone = await openScanScreen();
@@ -63,6 +64,19 @@ describe('End trip', () => {
 
     await recordRemoteScan(phone, { cardUid: MATEO.cardUid });
 
+    expect(getEndTripButton()).toBeDisabled();
+  });
+
+  test('does not call the bus empty while the trip is loading', async () => {
+    const phone = createPhone();
+    phone.server.overrideRoute('GET /dashboard', withholdResponse);
+    await openScanScreen({ phone });
+    await pressTab('Drop');
+    await pressButton('End trip');
+
+    await confirmBusCheck();
+
+    expect(screen.queryByText('Everyone is off the bus')).toBeNull();
     expect(getEndTripButton()).toBeDisabled();
   });
 

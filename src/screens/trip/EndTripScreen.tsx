@@ -1,7 +1,8 @@
-import { useEffect, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet, View } from 'react-native';
 import { Button } from '../../components/buttons/Button';
+import { SkeletonCards } from '../../components/feedback/Skeleton';
 import { SectionHeading } from '../../components/headers/SectionHeading';
 import { StackHeader } from '../../components/headers/StackHeader';
 import { CheckboxRow } from '../../components/inputs/CheckboxRow';
@@ -23,6 +24,7 @@ import { EndTripReader } from './EndTripReader';
 import { EndTripSummary } from './EndTripSummary';
 import { ManualScanSheet } from './ManualScanSheet';
 import { RosterRow } from './RosterRow';
+import { useTripRefresh } from './useTripRefresh';
 
 /** Deliberately has no control that drops everyone: a false record hides a child. */
 export function EndTripScreen({
@@ -39,9 +41,7 @@ export function EndTripScreen({
   const [selectedEntry, setSelectedEntry] = useState<RosterEntry | null>(null);
   const onBusEntries = roster.filter(entry => entry.group === 'onBus');
 
-  useEffect(() => {
-    void dispatch(refreshTrip(tripRef));
-  }, [dispatch, tripRef]);
+  const isLoading = useTripRefresh(tripRef);
 
   async function endTrip(): Promise<void> {
     const isSaved = await saveAction(
@@ -59,7 +59,7 @@ export function EndTripScreen({
       footer={
         <Button
           label={t('trip.endTrip')}
-          isDisabled={onBusEntries.length > 0 || !isBusChecked}
+          isDisabled={isLoading || onBusEntries.length > 0 || !isBusChecked}
           onPress={endTrip}
         />
       }
@@ -71,10 +71,14 @@ export function EndTripScreen({
         ListHeaderComponent={
           <View style={styles.listHeader}>
             <OfflineBanner message={t('trip.end.offline')} />
-            <EndTripSummary
-              serviceDate={tripRef.serviceDate}
-              onBusCount={onBusEntries.length}
-            />
+            {isLoading && onBusEntries.length === 0 ? (
+              <SkeletonCards heights={[220]} />
+            ) : (
+              <EndTripSummary
+                serviceDate={tripRef.serviceDate}
+                onBusCount={onBusEntries.length}
+              />
+            )}
             <QueueBanner />
             <EndTripReader tripRef={tripRef} />
           </View>
