@@ -8,6 +8,7 @@ import { toServiceDate } from '../../src/utils/service-date';
 import { listLogins } from '../school';
 import type { FakeScanStore } from './fake-scan-store';
 import { BUSES, createProfile } from './fake-school';
+import { FIXED_RESPONSE_BODIES } from './fixed-responses';
 
 export interface FakeRequest {
   /** The method and the path, such as `POST /scans`. */
@@ -148,16 +149,14 @@ function handleReadRequest(
           .reverse()
           .map(scan => ({ ...scan, noBoardRecorded: false })),
       });
-    case 'GET /buses':
-      return createResponse<'BusList'>({ items: BUSES });
-    case 'GET /buses/status':
-      return createResponse<'BusTripStatusList'>({ items: [] });
     default:
-      return createErrorResponse(404, 'not_found');
+      return FIXED_RESPONSE_BODIES.has(route)
+        ? { status: 200, body: FIXED_RESPONSE_BODIES.get(route) }
+        : createErrorResponse(404, 'not_found');
   }
 }
 
-/** Answers the attendant's part of the API. Other routes are 404. */
+/** Answers the attendant's part of the API and the admin lists. Other routes are 404. */
 export function handleRequest(
   store: FakeScanStore,
   request: FakeRequest,

@@ -1,0 +1,30 @@
+import type { ApiSchemas } from '../../src/services/api/api-types';
+import { listLogins } from '../school';
+import { BUSES, createProfile } from './fake-school';
+
+interface FixedResponses {
+  'GET /buses': ApiSchemas['BusList'];
+  'GET /buses/status': ApiSchemas['BusTripStatusList'];
+  'GET /assignments': ApiSchemas['StaffAssignmentList'];
+  'GET /staff': ApiSchemas['StaffList'];
+  'GET /students': ApiSchemas['StudentList'];
+  'GET /cards': ApiSchemas['CardList'];
+}
+
+const FIXED_RESPONSES: FixedResponses = {
+  'GET /buses': { items: BUSES },
+  'GET /buses/status': { items: [] },
+  'GET /assignments': { items: [] },
+  'GET /staff': {
+    items: listLogins().map(login => ({
+      ...createProfile(login),
+      active: login.active,
+      createdAt: new Date().toISOString(),
+    })),
+  },
+  'GET /students': { items: [], totalCount: 0 },
+  'GET /cards': { items: [] },
+};
+
+/** The admin lists by route. */
+export const FIXED_RESPONSE_BODIES = new Map(Object.entries(FIXED_RESPONSES));
