@@ -58,6 +58,8 @@ class Api(FastAPI):
             # Both pages load their scripts from a third party.
             docs_url=None,
             redoc_url=None,
+            # Telemetry would export query strings and exception messages, which the log omits.
+            telemetry={"tracing": False, "metrics": False, "logs": False},
         )
         add_error_handlers(self)
         for router in _ROUTERS:

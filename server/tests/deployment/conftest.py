@@ -1,7 +1,5 @@
 import asyncio
 import sys
-import sysconfig
-from pathlib import Path
 
 import pytest
 from typer.testing import CliRunner
@@ -11,8 +9,6 @@ from tests.deployment.processes import ServerProcess
 from tests.support.clients import StaffClient
 from tests.support.polling import TIMEOUT_SECONDS
 from tests.support.settings import build_environment
-
-TAPABOARD_SCRIPT = Path(sysconfig.get_path("scripts")) / "tapaboard"
 
 
 @pytest.fixture
@@ -46,7 +42,7 @@ def start_server(start_process, database_url):
 
     async def start_server(*arguments, **variables):
         environment = build_environment(database_url) | variables
-        command = [sys.executable, TAPABOARD_SCRIPT, "serve", *arguments]
+        command = [sys.executable, "-m", "tapaboard", "serve", *arguments]
         return await start_process("http", command, environment)
 
     return start_server
