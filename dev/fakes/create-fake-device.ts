@@ -33,6 +33,8 @@ export function createFakeDevice(): FakeDevice {
     wakeLock: new FakeWakeLock(),
     filePicker: new FakeFilePicker(),
     shareSheet: new FakeShareSheet(),
+    // The fakes write no files.
+    deleteTemporaryFiles: async () => {},
     DatePicker: FakeDatePicker,
     hideSplashScreen: () => {
       isSplashScreenVisible = false;

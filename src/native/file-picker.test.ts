@@ -1,8 +1,11 @@
-import { readFile } from '@dr.pogodin/react-native-fs';
+import { moveFile, readFile } from '@dr.pogodin/react-native-fs';
 import { keepLocalCopy, pick } from '@react-native-documents/picker';
 import { filePicker } from './file-picker';
 
 jest.mock('@dr.pogodin/react-native-fs', () => ({
+  CachesDirectoryPath: '/cache',
+  mkdir: jest.fn(),
+  moveFile: jest.fn(),
   readFile: jest.fn(async () => 'uid,label'),
   stat: async () => ({ size: 77 }),
 }));
@@ -13,9 +16,11 @@ jest.mock('@react-native-documents/picker', () => ({
   pick: jest.fn(),
   types: { allFiles: '*/*' },
 }));
+jest.mock('uuid', () => ({ v4: () => 'unique-id' }));
 
 const DOCUMENT = { uri: 'content://files/1', name: 'new cards.csv', size: 9 };
-const LOCAL_URI = 'file:///cache/import.csv';
+const LOCAL_PATH = '/cache/temporary-files/unique-id.csv';
+const LOCAL_URI = `file://${LOCAL_PATH}`;
 
 beforeEach(() => {
   jest.clearAllMocks();
@@ -55,6 +60,12 @@ it('rejects when the local copy fails', async () => {
   keepLocalCopy.mockResolvedValue([{ status: 'error', copyError: 'ENOSPC' }]);
 
   await expect(filePicker.pickFile()).rejects.toThrow('ENOSPC');
+});
+
+it('moves the copy to the directory of temporary files', async () => {
+  await filePicker.pickFile();
+
+  expect(moveFile).toHaveBeenCalledWith('file:///cache/import.csv', LOCAL_PATH);
 });
 
 it('reads from a copy whose URI has no percent-encoding', async () => {

@@ -1,4 +1,4 @@
-import { readFile, stat } from '@dr.pogodin/react-native-fs';
+import { moveFile, readFile, stat } from '@dr.pogodin/react-native-fs';
 import {
   type DocumentPickerResponse,
   errorCodes,
@@ -7,7 +7,9 @@ import {
   pick,
   types,
 } from '@react-native-documents/picker';
+import { v4 as createUuid } from 'uuid';
 import type { FilePicker } from '../services/device/device-services';
+import { createTemporaryPath } from './temporary-files';
 
 // Fixed, because react-native-fs does not decode percent-encoded file URIs.
 const LOCAL_FILE_NAME = 'import.csv';
@@ -37,7 +39,7 @@ function shouldCopyDocument({ size }: DocumentPickerResponse): boolean {
   return size === null || (size > 0 && size <= MAX_COPY_SIZE_BYTES);
 }
 
-async function copyToCache(uri: string): Promise<string> {
+async function createTemporaryCopy(uri: string): Promise<string> {
   const [copy] = await keepLocalCopy({
     files: [{ uri, fileName: LOCAL_FILE_NAME }],
     destination: 'cachesDirectory',
@@ -45,7 +47,10 @@ async function copyToCache(uri: string): Promise<string> {
   if (copy.status === 'error') {
     throw new Error(`keepLocalCopy failed: ${copy.copyError}`);
   }
-  return copy.localUri;
+  // A unique name, because the previously picked file can still be uploading.
+  const path = await createTemporaryPath(`${createUuid()}.csv`);
+  await moveFile(copy.localUri, path);
+  return `file://${path}`;
 }
 
 export const filePicker: FilePicker = {
@@ -55,7 +60,7 @@ export const filePicker: FilePicker = {
       return null;
     }
     const uri = shouldCopyDocument(document)
-      ? await copyToCache(document.uri)
+      ? await createTemporaryCopy(document.uri)
       : document.uri;
     const name = document.name ?? LOCAL_FILE_NAME;
     const sizeBytes = document.size ?? (await stat(uri)).size;

@@ -14,6 +14,7 @@ import { createAndroidSession } from './nfc/android-session';
 import { createIosSession } from './nfc/ios-session';
 import { createNfcReader } from './nfc/nfc-reader';
 import { shareSheet } from './share-sheet';
+import { deleteTemporaryFiles } from './temporary-files';
 import { tokenStore } from './token-store';
 import { createWakeLock } from './wake-lock';
 
@@ -33,6 +34,7 @@ export function createNativeServices(): DeviceServices {
     wakeLock: createWakeLock(),
     filePicker,
     shareSheet,
+    deleteTemporaryFiles,
     DatePicker: isIos ? IosDatePicker : AndroidDatePicker,
     hideSplashScreen: () => BootSplash.hide({ fade: true }),
   };

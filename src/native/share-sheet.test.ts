@@ -4,6 +4,7 @@ import { shareSheet } from './share-sheet';
 
 jest.mock('@dr.pogodin/react-native-fs', () => ({
   CachesDirectoryPath: '/cache',
+  mkdir: jest.fn(),
   writeFile: jest.fn(),
 }));
 jest.mock('react-native-share', () => ({ open: jest.fn() }));
@@ -12,17 +13,21 @@ const FILE = { fileName: 'log.txt', mimeType: 'text/plain', content: 'é' };
 
 beforeEach(() => jest.clearAllMocks());
 
-it('writes the content to the cache directory as UTF-8', async () => {
+it('writes the content to a temporary file as UTF-8', async () => {
   await shareSheet.shareFile(FILE);
 
-  expect(writeFile).toHaveBeenCalledWith('/cache/log.txt', 'é', 'utf8');
+  expect(writeFile).toHaveBeenCalledWith(
+    '/cache/temporary-files/log.txt',
+    'é',
+    'utf8',
+  );
 });
 
 it('shares the file without treating a cancellation as an error', async () => {
   await shareSheet.shareFile(FILE);
 
   expect(Share.open).toHaveBeenCalledWith({
-    url: 'file:///cache/log.txt',
+    url: 'file:///cache/temporary-files/log.txt',
     type: 'text/plain',
     failOnCancel: false,
   });
@@ -32,7 +37,7 @@ it('replaces path and URL delimiters in the file name', async () => {
   await shareSheet.shareFile({ ...FILE, fileName: 'bus #12/A.csv' });
 
   const [{ url }] = Share.open.mock.lastCall;
-  expect(url).toBe('file:///cache/bus-12-A.csv');
+  expect(url).toBe('file:///cache/temporary-files/bus-12-A.csv');
 });
 
 it('shares nothing when the write fails', async () => {

@@ -66,6 +66,34 @@ test('a 401 removes the token and every stored name', async () => {
   expect(getStoredText(session.phone)).not.toMatch(/Amara|Mateo|Dana/);
 });
 
+test.each([
+  ['a sign-out', session => session.app.runAction(signOut())],
+  ['a 401', session => scanWithRevokedToken(session, AMARA.cardUid)],
+])('%s deletes the picked and shared files', async (_cause, endSession) => {
+  const session = await startHeadlessApp();
+  const deleteFiles = jest.spyOn(
+    session.phone.services,
+    'deleteTemporaryFiles',
+  );
+
+  await endSession(session);
+
+  expect(deleteFiles).toHaveBeenCalledTimes(1);
+});
+
+test('a failed file deletion at sign-out is logged', async () => {
+  const { app, phone } = await startHeadlessApp();
+  jest
+    .spyOn(phone.services, 'deleteTemporaryFiles')
+    .mockRejectedValue(new Error('EIO'));
+
+  await app.runAction(signOut());
+
+  expect(app.state.logs.events).toContainEqual(
+    expect.objectContaining({ message: 'temporary file deletion failed' }),
+  );
+});
+
 test('the token is stored only in the keychain', async () => {
   const { phone } = await startHeadlessApp();
 

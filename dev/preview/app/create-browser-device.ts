@@ -33,6 +33,8 @@ export function createBrowserDevice(apiUrl: string): BrowserDevice {
     wakeLock: new FakeWakeLock(),
     filePicker: { pickFile },
     shareSheet: { shareFile: downloadFile },
+    // The preview keeps no copies of files.
+    deleteTemporaryFiles: async () => {},
     DatePicker: DateDialog,
     // The preview has no splash screen. The attribute signals the end of start-up.
     hideSplashScreen: () => document.body.setAttribute('data-ready', ''),

@@ -17,10 +17,10 @@ import type { Thunk } from '../store/store-types';
 
 const TOKEN_REFRESH_AGE_MS = 24 * 60 * 60_000;
 
-/** A keychain failure costs at most one more sign-in, so it is only logged. */
-function logKeychainError(operation: 'read' | 'write' | 'delete'): Thunk<null> {
+/** A device failure must not block a sign-in or a sign-out, so it is only logged. */
+function logDeviceError(operation: string): Thunk<null> {
   return dispatch => {
-    const message = `keychain ${operation} failed`;
+    const message = `${operation} failed`;
     dispatch(eventLogged({ kind: 'api', level: 'error', message }));
     return null;
   };
@@ -32,7 +32,7 @@ function saveToken(token: string): Thunk<Promise<void>> {
       await device.tokenStore.writeToken(token);
       dispatch(tokenIssued({ issuedAt: Date.now() }));
     } catch {
-      dispatch(logKeychainError('write'));
+      dispatch(logDeviceError('keychain write'));
     }
   };
 }
@@ -41,7 +41,14 @@ function deleteToken(): Thunk<Promise<unknown>> {
   return (dispatch, _getState, { device }) =>
     device.tokenStore
       .deleteToken()
-      .catch(() => dispatch(logKeychainError('delete')));
+      .catch(() => dispatch(logDeviceError('keychain delete')));
+}
+
+function deleteTemporaryFiles(): Thunk<Promise<unknown>> {
+  return (dispatch, _getState, { device }) =>
+    device
+      .deleteTemporaryFiles()
+      .catch(() => dispatch(logDeviceError('temporary file deletion')));
 }
 
 function measureClockOffset(profile: Profile, requestedAt: number): Thunk {
@@ -114,13 +121,17 @@ export function refreshProfile(): Thunk<Promise<ApiError | null>> {
     });
 }
 
-/** Removes the token and every cached name. The queue stays. */
+/** Removes the token, and every name in storage or in a file. The queue stays. */
 function clearSession(reason: SignOutReason): Thunk<Promise<void>> {
   return async (dispatch, _getState, { serverClient, persistState }) => {
     serverClient.endSession();
     dispatch(signedOut(reason));
     dispatch(serverApi.util.resetApiState());
-    await Promise.all([dispatch(deleteToken()), persistState('cardCache')]);
+    await Promise.all([
+      dispatch(deleteToken()),
+      dispatch(deleteTemporaryFiles()),
+      persistState('cardCache'),
+    ]);
   };
 }
 
@@ -149,7 +160,7 @@ export function restoreSession(): Thunk<Promise<void>> {
     }
     const token = await device.tokenStore
       .readToken()
-      .catch(() => dispatch(logKeychainError('read')));
+      .catch(() => dispatch(logDeviceError('keychain read')));
     if (token) {
       serverClient.startSession(token);
     } else {

@@ -82,6 +82,8 @@ export interface DeviceServices {
   wakeLock: WakeLock;
   filePicker: FilePicker;
   shareSheet: ShareSheet;
+  /** Deletes the app's copies of picked and shared files. */
+  deleteTemporaryFiles(): Promise<void>;
   DatePicker: ComponentType<DatePickerProps>;
   hideSplashScreen(): void;
 }
