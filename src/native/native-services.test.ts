@@ -26,6 +26,16 @@ jest.mock('react-native-nfc-manager', () =>
 jest.mock('react-native-share', () => ({}));
 jest.mock('react-native-sound', () => ({}));
 
+async function startReading() {
+  NfcManager.isSupported.mockResolvedValue(true);
+  NfcManager.isEnabled.mockResolvedValue(true);
+  NfcManager.requestTechnology.mockReturnValue(new Promise(() => {}));
+  const { nfcReader } = createNativeServices();
+  const unsubscribe = nfcReader.subscribe({ onStatusChange() {} });
+  await jest.runAllTimersAsync();
+  return unsubscribe;
+}
+
 beforeEach(() => {
   jest.useFakeTimers();
   jest.clearAllMocks();
@@ -62,13 +72,26 @@ describe.each([
   });
 
   it(`reads cards with ${nfcMethodName}`, async () => {
-    NfcManager.isSupported.mockResolvedValue(true);
-    NfcManager.isEnabled.mockResolvedValue(true);
-    NfcManager.requestTechnology.mockReturnValue(new Promise(() => {}));
-
-    createNativeServices().nfcReader.subscribe({ onStatusChange() {} });
-    await jest.runAllTimersAsync();
+    await startReading();
 
     expect(NfcManager[nfcMethodName]).toHaveBeenCalledTimes(1);
   });
 });
+
+it.each([
+  ['android', 'unregisterTagEvent', 5000],
+  ['ios', 'cancelTechnologyRequest', 250],
+])(
+  'on %s calls %s %i ms after the last subscriber leaves',
+  async (platform, nfcMethodName, expectedDelayMs) => {
+    jest.replaceProperty(Platform, 'OS', platform);
+    const unsubscribe = await startReading();
+
+    unsubscribe();
+
+    await jest.advanceTimersByTimeAsync(expectedDelayMs - 1);
+    expect(NfcManager[nfcMethodName]).not.toHaveBeenCalled();
+    await jest.advanceTimersByTimeAsync(1);
+    expect(NfcManager[nfcMethodName]).toHaveBeenCalledTimes(1);
+  },
+);

@@ -11,6 +11,10 @@ const ISO_15693_TECH_TYPE = 'android.nfc.tech.NfcV';
 // Android reports the next card only after a presence check misses the last.
 const PRESENCE_CHECK_INTERVAL_MS = 125;
 
+// Without reader mode, a card that is still on the phone opens the system's
+// tag screen.
+const STOP_DELAY_MS = 5000;
+
 // Each flag is a distinct bit, so their sum is the bit mask.
 const READER_MODE_FLAGS =
   NfcAdapter.FLAG_READER_NFC_A +
@@ -60,6 +64,8 @@ export function createAndroidSession(delegate: NfcSessionDelegate): NfcSession {
   }
 
   return {
+    stopDelayMs: STOP_DELAY_MS,
+
     async start() {
       delegate.onStatusChange(await enableReaderMode());
     },

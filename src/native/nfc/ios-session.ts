@@ -7,6 +7,8 @@ import type { NfcSession, NfcSessionDelegate } from './nfc-session';
 const REOPEN_DELAY_MS = 3000;
 // Consecutive reopenings without a card. iOS closes a sheet after about 60 s.
 const MAX_REOPEN_COUNT = 5;
+// Lets the next screen reuse the open sheet instead of waiting REOPEN_DELAY_MS.
+const STOP_DELAY_MS = 250;
 
 function isTransientError(error: unknown): boolean {
   return (
@@ -67,6 +69,8 @@ export function createIosSession(delegate: NfcSessionDelegate): NfcSession {
   }
 
   return {
+    stopDelayMs: STOP_DELAY_MS,
+
     async start() {
       if (!(await NfcManager.isSupported())) {
         delegate.onStatusChange('unsupported');

@@ -6,6 +6,7 @@ const UID = '04A1B2C3D4E580';
 function setUpReader() {
   let delegate;
   const session = {
+    stopDelayMs: 250,
     start: jest.fn(async () => delegate.onStatusChange('reading')),
     stop: jest.fn(async () => {}),
     showMessage: jest.fn(),

@@ -6,12 +6,6 @@ import type {
 import type { NfcSessionFactory } from './nfc-session';
 import { createSessionController } from './session-controller';
 
-/**
- * How long the session outlives its last subscriber, so that the next screen
- * can take it over. A closed iOS sheet takes seconds to reopen.
- */
-const STOP_DELAY_MS = 250;
-
 /** Shares one platform session between all screens. */
 export function createNfcReader(createSession: NfcSessionFactory): NfcReader {
   // Newest first; only subscribers[0] receives events.
@@ -49,7 +43,10 @@ export function createNfcReader(createSession: NfcSessionFactory): NfcReader {
       session.showMessage(subscriber.promptMessage);
       subscriber.onStatusChange(status);
     } else {
-      stopTimer = setTimeout(() => controller.setEnabled(false), STOP_DELAY_MS);
+      stopTimer = setTimeout(
+        () => controller.setEnabled(false),
+        session.stopDelayMs,
+      );
     }
   }
 

@@ -17,6 +17,8 @@ export interface NfcSession extends Pick<
   NfcReader,
   'showMessage' | 'openSystemSettings'
 > {
+  /** How long the session keeps running after its last subscriber leaves. */
+  stopDelayMs: number;
   /** Resolves without waiting for a card. */
   start(): Promise<void>;
   stop(): Promise<void>;
