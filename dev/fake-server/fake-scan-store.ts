@@ -40,11 +40,22 @@ export class FakeScanStore {
       boarded,
       remaining: rosterSize - boarded,
       absent: 0,
-      onBusCount: boarded,
+      onBusCount: this.countOnBus(tripRef),
       lastScanAt: null,
       completedAt: null,
       countedAt: new Date().toISOString(),
     };
+  }
+
+  private countOnBus(tripRef: TripRef): number {
+    const latestActions = new Map(
+      this.listScans(tripRef)
+        .filter(scan => scan.busId === tripRef.busId && !scan.voidedAt)
+        .filter(scan => scan.studentId && !scan.reasonCode)
+        .map(scan => [scan.studentId, scan.action]),
+    );
+    return [...latestActions.values()].filter(action => action === 'board')
+      .length;
   }
 
   private listAcceptedBoards(tripRef: TripRef): Scan[] {

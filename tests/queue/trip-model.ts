@@ -14,14 +14,21 @@ export class TripModel {
     return this.getSavedScans().filter(scan => !scan.isUndone);
   }
 
-  /** An Undo also withdraws the student's duplicate reads of that action. */
+  /** An Undo also withdraws the student's duplicate reads up to their next opposite scan. */
   undoScan(scan) {
+    const nextOppositeScan = this.getActiveScans().find(
+      other =>
+        other.studentName === scan.studentName &&
+        other.action !== scan.action &&
+        other.occurredAt > scan.occurredAt,
+    );
     scan.isUndone = true;
     this.reads = this.reads.filter(
       read =>
         !read.isDuplicateRead ||
         read.studentName !== scan.studentName ||
-        read.action !== scan.action,
+        read.action !== scan.action ||
+        read.occurredAt > nextOppositeScan?.occurredAt,
     );
   }
 

@@ -5,8 +5,9 @@ import {
   getResultCard,
   openScanScreen,
 } from '../support/scan-helpers';
-import { AMARA } from '../support/students';
+import { AMARA, MATEO } from '../support/students';
 import { advanceTime } from '../support/test-clock';
+import { SCAN_ROUTES, withholdResponse } from '../support/test-server';
 
 const ERROR_TITLE = 'Could not open your saved scans';
 
@@ -69,4 +70,20 @@ test('a card can be read again immediately after a failed write', async () => {
   await phone.tapCard(AMARA.cardUid);
 
   expect(getResultCard().getByText('Saved offline')).toBeOnTheScreen();
+});
+
+test('an unmounted app does not overwrite the queue of its successor', async () => {
+  const phone = await openScanScreen();
+  phone.server.overrideRoute(SCAN_ROUTES, withholdResponse);
+  await phone.tapCard(AMARA.cardUid);
+  await advanceTime(4000);
+  screen.unmount();
+  await openScanScreen({ login: null, phone });
+  await phone.tapCard(MATEO.cardUid);
+
+  // The first app's request times out, and the second app's does not yet.
+  await advanceTime(5000);
+
+  const { queue } = JSON.parse(phone.device.storage.values.get('scans'));
+  expect(queue.items).toHaveLength(2);
 });

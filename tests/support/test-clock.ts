@@ -4,8 +4,10 @@ import { act } from '@testing-library/react-native';
 export const START_TIME = new Date(2027, 0, 11, 7, 30);
 export const TODAY = '2027-01-11';
 
+const FRAME_DURATION_MS = 17;
+
 /** Runs timers and promises for `durationMs` of fake time. */
-export async function advanceTime(durationMs = 0) {
+export async function advanceTime(durationMs = FRAME_DURATION_MS) {
   await act(() => jest.advanceTimersByTimeAsync(durationMs));
 }
 

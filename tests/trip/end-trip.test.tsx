@@ -1,5 +1,7 @@
 import { screen } from '@testing-library/react-native';
+import { createErrorResponse } from '../../dev/fake-server/fake-api';
 import { deriveId } from '../../dev/fake-server/fake-school';
+import { CARD_UIDS } from '../../dev/school';
 import {
   pressButton,
   pressControl,
@@ -78,6 +80,46 @@ describe('End trip', () => {
 
     expect(screen.queryByText('Everyone is off the bus')).toBeNull();
     expect(getEndTripButton()).toBeDisabled();
+  });
+
+  test('counts riders whom only the server knows', async () => {
+    const phone = createPhone();
+    await recordRemoteScan(phone, { cardUid: AMARA.cardUid });
+    phone.server.overrideFields('GET /dashboard', { scans: [] });
+    await openScanScreen({ phone });
+    await pressTab('Drop');
+
+    await pressButton('End trip');
+
+    expect(screen.getByText(/Another phone boarded 1/)).toBeOnTheScreen();
+  });
+
+  test('sends a refused unknown card to Unsent scans', async () => {
+    const phone = await openScanScreen();
+    await phone.setOnline(false);
+    await scanCard(phone, CARD_UIDS.unknown);
+    await phone.setOnline(true);
+    await pressTab('Drop');
+    await pressButton('End trip');
+
+    await pressButton(/^Resolve/);
+
+    expect(
+      screen.getByRole('button', { name: 'Pick student' }),
+    ).toBeOnTheScreen();
+  });
+
+  test('reports a refused completion instead of "Trip ended"', async () => {
+    const phone = await openEndTripWithOneStudent();
+    phone.server.overrideRoute('POST /trip-completions', () =>
+      createErrorResponse(403, 'bus_not_assigned'),
+    );
+
+    await endTrip(phone);
+
+    expect(
+      screen.getByText(/You are not assigned to this bus/),
+    ).toBeOnTheScreen();
   });
 
   test('sends a trip completion', async () => {

@@ -5,13 +5,14 @@ import {
   assignRefusedScan,
   dismissFailedItem,
 } from '../../src/redux/thunks/correction-thunks';
+import { signOut } from '../../src/redux/thunks/session-thunks';
 import { startHeadlessApp } from '../support/headless-app';
 import {
   buildCountsEvent,
   findServerStudent,
   recordRemoteScan,
 } from '../support/scan-helpers';
-import { AMARA, HANA } from '../support/students';
+import { AMARA, HANA, MATEO } from '../support/students';
 import { SCAN_ROUTES } from '../support/test-server';
 
 const UNKNOWN_CARD_LABEL = `Card ${CARD_UIDS.unknown}`;
@@ -77,6 +78,23 @@ describe('a scan that was shown as saved and is then refused', () => {
     await phone.setOnline(true);
 
     expect(app.queue).toMatchObject([{ lastError: 'card_retired' }]);
+    expect(app.onBusNames).toEqual(['Amara Okafor']);
+  });
+
+  test('keeps the name of a student who was deactivated', async () => {
+    const { app, phone, server } = await scanOffline(AMARA.cardUid);
+    server.overrideRoute(SCAN_ROUTES, (_request, getDefaultResponse) => {
+      const response = getDefaultResponse();
+      Object.assign(response.body.scan, {
+        status: 'rejected',
+        reasonCode: 'student_inactive',
+      });
+      server.store.cardsCache.students = [];
+      return response;
+    });
+
+    await phone.setOnline(true);
+
     expect(app.onBusNames).toEqual(['Amara Okafor']);
   });
 
@@ -174,6 +192,41 @@ describe('a duplicate Board read', () => {
     await app.undoScan(board);
 
     expect(app.onBusNames).toEqual([]);
+  });
+
+  test('after a Drop outlasts an Undo of an earlier read', async () => {
+    const { app } = await scanOffline(AMARA.cardUid, ['board', 'board']);
+    const earlierRead = app.shownResult;
+    await app.scanCard(AMARA.cardUid, 'drop');
+    await app.scanCard(AMARA.cardUid);
+
+    await app.undoScan(earlierRead);
+
+    expect(app.onBusNames).toEqual(['Amara Okafor']);
+  });
+
+  test('is discarded with its queued Board at sign-out', async () => {
+    const { app, phone } = await scanOffline(AMARA.cardUid, ['board', 'board']);
+    await app.runAction(signOut());
+    await phone.setOnline(true);
+
+    await app.signIn();
+
+    expect(app.onBusNames).toEqual([]);
+  });
+
+  test('of a card that was relinked follows its new holder', async () => {
+    const { app, phone } = await scanOffline(AMARA.cardUid, [
+      'board',
+      'drop',
+      'board',
+    ]);
+    findServerStudent(phone, AMARA).cardUid = null;
+    findServerStudent(phone, MATEO).cardUid = AMARA.cardUid;
+
+    await phone.setOnline(true);
+
+    expect(app.onBusNames).toEqual(['Mateo Alvarez']);
   });
 
   test('of an uncached card follows the student whom the server finds', async () => {

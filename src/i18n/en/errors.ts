@@ -25,7 +25,8 @@ export const errors = {
   wrong_password: 'Your current password is incorrect',
 
   unknown_card: 'Card not linked to a student',
-  bus_not_assigned: 'You are not assigned to this bus',
+  bus_not_assigned:
+    'You are not assigned to this bus on that day. Ask your admin.',
   staff_id_not_allowed:
     'Someone else made this on this phone. Retry sends it under your name.',
   scan_id_conflict: 'This scan is already recorded for another bus',

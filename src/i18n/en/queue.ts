@@ -25,7 +25,7 @@ export const queue = {
     title: 'Dismiss this?',
     message: 'It will not count in the school’s attendance.',
     boardMessage:
-      'It will not count in the school’s attendance, and nobody is listed on the bus for it. Check first that no child boarded with it.',
+      'It will not count in the school’s attendance, and nobody is listed on the bus for it. Check first that whoever used the card is not on the bus.',
     keep: 'Keep it',
     confirm: 'Dismiss it',
   },

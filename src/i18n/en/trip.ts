@@ -53,6 +53,9 @@ export const trip = {
     readerPrompt: 'Scan each student as they get off',
     offline: 'Offline · scans from other phones may be missing',
     gotOff: 'Got off',
+    resolve: 'Resolve',
+    unlisted:
+      'Another phone boarded {{count}} whom this phone cannot name yet. Ask the other attendant.',
     lastStep: 'Last step',
     walkedToBack: 'I walked to the back of the bus',
     walkedToBackHint: 'I looked on and under every seat',

@@ -4,6 +4,7 @@ import {
   buildStudentDirectory,
   type CachedStudent,
 } from '../../services/scans/student-directory';
+import { sortByName } from '../../utils/sort-by-name';
 import type { RootState } from '../store/store-types';
 
 export function selectCachedBuses(state: RootState): Bus[] {
@@ -29,5 +30,9 @@ export function selectCachedStudents(state: RootState): CachedStudent[] {
 
 export const selectBusStudents = createSelector(
   [selectCachedStudents, (_state: RootState, busId: string) => busId],
-  (students, busId) => students.filter(student => student.busId === busId),
+  (students, busId) =>
+    sortByName(
+      students.filter(student => student.busId === busId),
+      student => student.fullName,
+    ),
 );

@@ -2,8 +2,10 @@ import { createSelector } from '@reduxjs/toolkit';
 import type { Counts } from '../../services/api/api-types';
 import {
   affectsOnBusList,
+  combineScans,
   isValidScan,
 } from '../../services/scans/known-scans';
+import { getOnBusEvents, groupByTrip } from '../../services/scans/on-bus';
 import { getRiderKey } from '../../services/scans/scan-records';
 import {
   getTripKey,
@@ -12,12 +14,12 @@ import {
 } from '../../services/scans/trip-ref';
 import { toEpochMs } from '../../utils/format-time';
 import type { RootState } from '../store/store-types';
-import { selectBusStudents } from './card-cache-selectors';
 import { selectPendingItems } from './queue-selectors';
 import {
   selectOnBusCount,
   selectTripActivity,
   selectTripContext,
+  selectTripStudents,
 } from './trip-selectors';
 
 export interface TripCounts extends Pick<
@@ -60,8 +62,8 @@ const selectUnsentBoardCount = createSelector(
 export const selectTripCounts = createSelector(
   [
     selectServerCounts,
-    (state: RootState, { busId }: TripRef) =>
-      selectBusStudents(state, busId).length,
+    (state: RootState, tripRef: TripRef) =>
+      selectTripStudents(state, tripRef).length,
     selectUnsentBoardCount,
   ],
   (counts, cachedRosterSize, unsentBoardCount): TripCounts => ({
@@ -99,6 +101,21 @@ export const selectTripEndedAt = createSelector(
         affectsOnBusList(scan),
     );
     return hasLaterBoard ? null : completedAt;
+  },
+);
+
+/** Riders whom the server counts as on the bus, but whose scans never reached this phone. */
+export const selectUnlistedRiderCount = createSelector(
+  [
+    selectTripContext,
+    selectServerCounts,
+    (state: RootState) => state.scans.ledger.scansById,
+  ],
+  ({ activity: { tripRef }, directory }, counts, ledgerScans) => {
+    const sentScans = combineScans(ledgerScans, [], directory);
+    const sentActivity = groupByTrip(sentScans, []).get(getTripKey(tripRef));
+    const listedCount = sentActivity ? getOnBusEvents(sentActivity).length : 0;
+    return Math.max((counts?.onBusCount ?? 0) - listedCount, 0);
   },
 );
 

@@ -1,5 +1,6 @@
 import { createSelector } from '@reduxjs/toolkit';
 import type { QueueItem } from '../../services/queue/queue-item';
+import type { FailureCode } from '../../services/scans/scan-records';
 import type { RootState } from '../store/store-types';
 
 export function selectQueueItems(state: RootState): QueueItem[] {
@@ -15,6 +16,18 @@ export function selectQueueItem(
   itemId: string,
 ): QueueItem | undefined {
   return selectQueueItems(state).find(item => item.id === itemId);
+}
+
+/** Why the server refused the item, or null if it is pending or counted. */
+export function selectFailureCode(
+  state: RootState,
+  itemId: string,
+): FailureCode | null {
+  const item = selectQueueItem(state, itemId);
+  if (item) {
+    return item.syncState === 'failed' ? item.lastError : null;
+  }
+  return state.scans.ledger.scansById[itemId]?.refusalCode ?? null;
 }
 
 export const selectFailedItems = createSelector([selectQueueItems], items =>

@@ -7,6 +7,7 @@ import {
 } from '../../services/scans/on-bus';
 import { buildRoster, findOtherBusBoards } from '../../services/scans/roster';
 import type { TripContext } from '../../services/scans/scan-result';
+import type { CachedStudent } from '../../services/scans/student-directory';
 import {
   getTripKey,
   isSameTrip,
@@ -23,7 +24,7 @@ import { selectQueueItems } from './queue-selectors';
 import { selectCurrentBus, selectServiceDate } from './session-selectors';
 
 /** Passes a selector's `tripRef` argument to its result function. */
-export function getTripArgument(_state: RootState, tripRef: TripRef): TripRef {
+function getTripArgument(_state: RootState, tripRef: TripRef): TripRef {
   return tripRef;
 }
 
@@ -72,14 +73,29 @@ export const selectOnBusCount = createSelector(
   activity => getOnBusEvents(activity).length,
 );
 
+const selectOtherBusBoards = createSelector(
+  [selectTripContext, selectKnownScans],
+  findOtherBusBoards,
+);
+
+export function selectTripStudents(
+  state: RootState,
+  { busId }: TripRef,
+): CachedStudent[] {
+  return selectBusStudents(state, busId);
+}
+
 export const selectRoster = createSelector(
-  [
-    selectTripContext,
-    (state: RootState, { busId }: TripRef) => selectBusStudents(state, busId),
-    selectKnownScans,
-  ],
-  (context, busStudents, knownScans) =>
-    buildRoster(context, busStudents, findOtherBusBoards(context, knownScans)),
+  [selectTripContext, selectTripStudents, selectOtherBusBoards],
+  buildRoster,
+);
+
+export const selectWaitingStudents = createSelector(
+  [selectTripActivity, selectTripStudents, selectOtherBusBoards],
+  ({ latestEvents }, students, otherBusBoards) =>
+    students.filter(
+      ({ id }) => !latestEvents.has(id) && !otherBusBoards.has(id),
+    ),
 );
 
 export interface UnfinishedTrip {

@@ -9,7 +9,7 @@ import {
 } from '../../services/scans/scan-records';
 import { getTripKey, type TripRef } from '../../services/scans/trip-ref';
 import { toEpochMs } from '../../utils/format-time';
-import { uploadSucceeded } from './queue-slice';
+import { queueDiscarded, uploadSucceeded } from './queue-slice';
 import { signedOut } from './session-slice';
 
 interface LedgerState {
@@ -86,6 +86,13 @@ export const ledgerSlice = createSlice({
     builder
       .addCase(uploadSucceeded, (state, { payload }) => {
         mergeReport(state, payload.report);
+      })
+      .addCase(queueDiscarded, state => {
+        for (const read of Object.values(state.duplicateReadsById)) {
+          if (!state.scansById[read.originalScanId]) {
+            delete state.duplicateReadsById[read.id];
+          }
+        }
       })
       .addCase(signedOut, state => {
         for (const scan of Object.values(state.scansById)) {

@@ -28,7 +28,7 @@ export const scanResultsSlice = createSlice({
     firstResultShown(state, { payload: scanId }: PayloadAction<string>) {
       state.awaitedScanIds = state.awaitedScanIds.filter(id => id !== scanId);
     },
-    /** Takes over the result card, because that card must be read again. */
+    /** Sets `shownResultId`, because the NFC card must be read again. */
     scanSaveFailed(state, { payload }: PayloadAction<UnsavedScan>) {
       state.shownResultId = payload.id;
       state.unsavedScans = [...state.unsavedScans, payload].slice(

@@ -81,6 +81,12 @@ export async function createStore(device: DeviceServices): Promise<RootStore> {
       void persistor.flush();
       return stateStorage.waitForWrite(key);
     },
+    closeStore() {
+      void persistor.flush();
+      stateStorage.close();
+      context.queueProcessor.stop();
+      serverClient.endSession();
+    },
     waitUntil: (predicate, timeoutMs) =>
       waitForState(store, predicate, timeoutMs),
   };

@@ -1,4 +1,5 @@
 import { AppState } from 'react-native';
+import type { NetworkMonitor } from '../../services/device/device-services';
 import type { Unsubscribe } from '../../services/device/unsubscribe';
 import {
   selectIsOffline,
@@ -10,11 +11,11 @@ import { selectCurrentTrip } from '../selectors/trip-selectors';
 import { availabilityChanged } from '../slices/connection-slice';
 import { defaultTripApplied } from '../slices/scan-mode-slice';
 import { applyDateChange, pruneLedger } from '../thunks/calendar-thunks';
-import { sendQueueNow, stopQueue } from '../thunks/queue-thunks';
+import { sendQueueNow } from '../thunks/queue-thunks';
 import { createRealtimeConnection } from '../thunks/realtime-thunks';
 import { refreshAllData, refreshDashboard } from '../thunks/refresh-thunks';
+import { closeStore, flushStore } from '../thunks/store-thunks';
 import type { RootStore } from './create-store';
-import type { NetworkMonitor } from '../../services/device/device-services';
 import type { RootState } from './store-types';
 
 const TIMER_INTERVAL_MS = 60_000;
@@ -36,14 +37,18 @@ function watchState<Value>(
 }
 
 /** Ignores `inactive`, which the iOS NFC sheet causes. */
-function watchForeground(listener: () => void): Unsubscribe {
+function watchAppState(listeners: {
+  onBackground(): void;
+  onForeground(): void;
+}): Unsubscribe {
   let isInBackground = false;
   const subscription = AppState.addEventListener('change', status => {
     if (status === 'background') {
       isInBackground = true;
+      listeners.onBackground();
     } else if (status === 'active' && isInBackground) {
       isInBackground = false;
-      listener();
+      listeners.onForeground();
     }
   });
   return () => subscription.remove();
@@ -75,7 +80,7 @@ function selectSocketScope(state: RootState): string {
   ].join();
 }
 
-/** Keeps the store in step with the server, the network and the calendar. */
+/** Keeps the store synchronized with the server, the network and the calendar. */
 export function startSynchronization(
   store: RootStore,
   networkMonitor: NetworkMonitor,
@@ -118,7 +123,11 @@ export function startSynchronization(
 
   const timer = setInterval(handleTimer, TIMER_INTERVAL_MS);
   const subscriptions = [
-    watchForeground(handleForeground),
+    watchAppState({
+      // Android stops the timers that would write the latest changes.
+      onBackground: () => dispatch(flushStore()),
+      onForeground: handleForeground,
+    }),
     watchNetwork(networkMonitor, {
       onLoss: () => dispatch(availabilityChanged({ isAvailable: false })),
       onReturn: resumeConnection,
@@ -136,6 +145,7 @@ export function startSynchronization(
     clearInterval(timer);
     subscriptions.forEach(unsubscribe => unsubscribe());
     realtimeClient.disconnect();
-    dispatch(stopQueue());
+    // Android remounts the app in the same process when it recreates the activity.
+    dispatch(closeStore());
   };
 }

@@ -17,6 +17,8 @@ export interface ThunkContext {
   runCardCacheRefresh: CoalescingExecutor<ApiError | null>;
   /** Writes all changed state and resolves with whether `key` was stored. */
   persistState(key: StorageKey): Promise<boolean>;
+  /** Writes all changed state, and then stops every write and request. */
+  closeStore(): void;
   /** Resolves when a state change satisfies `predicate`, or after `timeoutMs`. */
   waitUntil(predicate: () => boolean, timeoutMs: number): Promise<void>;
 }

@@ -3,16 +3,17 @@ import {
   type QueuedScan,
   type QueueItem,
 } from '../../services/queue/queue-item';
-import {
-  getRiderKey,
-  type RiderEvent,
-} from '../../services/scans/scan-records';
+import { type RiderEvent } from '../../services/scans/scan-records';
+import { findRelatedReads } from '../../services/scans/related-reads';
 import { isSameTrip } from '../../services/scans/trip-ref';
 import {
   selectFailedItems,
   selectQueueItem,
 } from '../selectors/queue-selectors';
-import { selectTripActivity } from '../selectors/trip-selectors';
+import {
+  selectTripActivity,
+  selectTripContext,
+} from '../selectors/trip-selectors';
 import {
   duplicateReadsIdentified,
   duplicateReadsRemoved,
@@ -27,22 +28,16 @@ import {
 } from './queue-thunks';
 import { createQueuedScan, submitScan } from './scan-thunks';
 
-/** Returns the ids of the reads that repeated the same action of the event's rider. */
-function findDuplicateReadIds(state: RootState, event: RiderEvent): string[] {
-  return selectTripActivity(state, event)
-    .duplicateReads.filter(
-      read =>
-        read.originalScanId === event.id ||
-        (read.action === event.action &&
-          getRiderKey(read) === getRiderKey(event)),
-    )
-    .map(read => read.id);
+function findRelatedReadIds(state: RootState, event: RiderEvent): string[] {
+  return findRelatedReads(selectTripContext(state, event), event).map(
+    read => read.id,
+  );
 }
 
 export function dismissFailedItem(item: QueueItem): Thunk {
   return (dispatch, getState) => {
     if (item.kind === 'scan') {
-      dispatch(duplicateReadsRemoved(findDuplicateReadIds(getState(), item)));
+      dispatch(duplicateReadsRemoved(findRelatedReadIds(getState(), item)));
     }
     dispatch(itemsRemoved([item.id]));
   };
@@ -68,15 +63,15 @@ export function undoScan(event: RiderEvent): SaveThunk {
       dispatch(dismissFailedItem(queueItem));
       return null;
     }
-    const readIds = findDuplicateReadIds(state, event);
+    const readIds = findRelatedReadIds(state, event);
     const isDuplicateRead = readIds.includes(event.id);
-    const saveErrorCode = isDuplicateRead
+    const errorCode = isDuplicateRead
       ? null
       : await dispatch(submitVoid(event));
-    if (!saveErrorCode) {
+    if (!errorCode) {
       dispatch(duplicateReadsRemoved(readIds));
     }
-    return saveErrorCode;
+    return errorCode;
   };
 }
 
@@ -94,7 +89,9 @@ export function assignRefusedScan(
       .filter(isRefusedScan)
       .filter(
         scan =>
-          scan.cardUid === refusedScan.cardUid && isSameTrip(scan, refusedScan),
+          scan.cardUid === refusedScan.cardUid &&
+          scan.studentId === refusedScan.studentId &&
+          isSameTrip(scan, refusedScan),
       );
     for (const scan of cardScans) {
       const { action, occurredAt, scannedAt } = scan;
@@ -103,13 +100,15 @@ export function assignRefusedScan(
         action,
         rider: { studentId, cardUid: null },
       });
-      const saveErrorCode = await dispatch(
+      const errorCode = await dispatch(
         submitScan({ ...manualScan, occurredAt, scannedAt }),
       );
-      if (saveErrorCode) {
-        return saveErrorCode;
+      if (errorCode) {
+        return errorCode;
       }
-      const readIds = findDuplicateReadIds(getState(), scan);
+      const readIds = selectTripActivity(getState(), scan)
+        .duplicateReads.filter(read => read.originalScanId === scan.id)
+        .map(read => read.id);
       dispatch(duplicateReadsIdentified({ readIds, studentId }));
       dispatch(itemsRemoved([scan.id]));
     }

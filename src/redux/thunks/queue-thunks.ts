@@ -4,9 +4,12 @@ import {
   type QueueItem,
   type QueueItemBase,
 } from '../../services/queue/queue-item';
+import type { FailureCode } from '../../services/scans/scan-records';
 import type { SaveErrorCode } from '../../services/scans/scan-result';
 import { toTripRef, type TripRef } from '../../services/scans/trip-ref';
+import { waitForPaint } from '../../utils/wait-for-paint';
 import {
+  selectFailureCode,
   selectPendingItems,
   selectQueueItem,
   selectQueueSize,
@@ -17,8 +20,8 @@ import type { RootState, Thunk } from '../store/store-types';
 
 const RESPONSE_WAIT_MS = 700;
 
-/** Resolves with null once the item is on the phone's storage or on the server. */
-export type SaveThunk = Thunk<Promise<SaveErrorCode | null>>;
+/** Resolves with why the item was not saved or not counted, or with null. */
+export type SaveThunk = Thunk<Promise<SaveErrorCode | FailureCode | null>>;
 
 function getStaffId({ session }: RootState): string {
   if (!session.profile) {
@@ -59,6 +62,8 @@ export function submitItem(item: QueueItem): SaveThunk {
       return 'queue_full';
     }
     dispatch(itemQueued(item));
+    // Serializing a long queue would otherwise delay the student's name.
+    await waitForPaint();
     const isPersisted = await context.persistState('scans');
     void context.queueProcessor.sendNow();
     await context.waitUntil(
@@ -71,7 +76,7 @@ export function submitItem(item: QueueItem): SaveThunk {
       dispatch(itemsRemoved([item.id]));
       return 'storage_failed';
     }
-    return null;
+    return selectFailureCode(getState(), item.id);
   };
 }
 
@@ -81,10 +86,6 @@ export function sendQueueNow(): Thunk<Promise<boolean>> {
     await queueProcessor.sendNow();
     return selectPendingItems(getState()).length === 0;
   };
-}
-
-export function stopQueue(): Thunk {
-  return (_dispatch, _getState, { queueProcessor }) => queueProcessor.stop();
 }
 
 /** An item that cannot be uploaded for its author is retried as the user's own. */

@@ -8,6 +8,7 @@ import {
   type DuplicateRead,
   type Rider,
 } from '../../services/scans/scan-records';
+import { isSaveError } from '../../services/scans/scan-result';
 import { toTripRef, type TripRef } from '../../services/scans/trip-ref';
 import { selectStudentDirectory } from '../selectors/card-cache-selectors';
 import { selectTripEndedAt } from '../selectors/count-selectors';
@@ -71,14 +72,14 @@ export function createQueuedScan(
 
 export function submitScan(scan: QueuedScan): SaveThunk {
   return async dispatch => {
-    const saveErrorCode = await dispatch(submitItem(scan));
-    if (saveErrorCode) {
-      dispatch(scanSaveFailed({ ...scan, saveErrorCode }));
-      dispatch(logReaderEvent('error', `scan not saved: ${saveErrorCode}`));
+    const errorCode = await dispatch(submitItem(scan));
+    if (isSaveError(errorCode)) {
+      dispatch(scanSaveFailed({ ...scan, saveErrorCode: errorCode }));
+      dispatch(logReaderEvent('error', `scan not saved: ${errorCode}`));
     }
     dispatch(firstResultShown(scan.id));
     dispatch(announceResult(scan));
-    return saveErrorCode;
+    return errorCode;
   };
 }
 
@@ -134,8 +135,8 @@ export function processCardRead(
       return;
     }
 
-    const saveErrorCode = await dispatch(recordScan({ ...target, rider }));
-    if (saveErrorCode) {
+    const errorCode = await dispatch(recordScan({ ...target, rider }));
+    if (isSaveError(errorCode)) {
       cooldownTracker.clearRead(uid);
     }
   };

@@ -7,12 +7,12 @@ import { Button } from '../../components/buttons/Button';
 import { IconDisc } from '../../components/icons/IconDisc';
 import { ListGroup } from '../../components/list-items/ListGroup';
 import { ListRow } from '../../components/list-items/ListRow';
+import { useFocusedSelector } from '../../hooks/useFocusedSelector';
 import { selectTripEndedAt } from '../../redux/selectors/count-selectors';
 import {
   selectOnBusCount,
   selectTripActivity,
 } from '../../redux/selectors/trip-selectors';
-import { useStoreSelector } from '../../redux/store/hooks';
 import type { TripRef } from '../../services/scans/trip-ref';
 import { formatTime } from '../../utils/format-time';
 
@@ -23,11 +23,13 @@ interface OnBusCardProps {
 export function OnBusCard({ tripRef }: OnBusCardProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const onBusCount = useStoreSelector(state =>
+  const onBusCount = useFocusedSelector(state =>
     selectOnBusCount(state, tripRef),
   );
-  const endedAt = useStoreSelector(state => selectTripEndedAt(state, tripRef));
-  const lastScanAt = useStoreSelector(
+  const endedAt = useFocusedSelector(state =>
+    selectTripEndedAt(state, tripRef),
+  );
+  const lastScanAt = useFocusedSelector(
     state => selectTripActivity(state, tripRef).scans.at(-1)?.occurredAt,
   );
 

@@ -7,6 +7,7 @@ import { StyleSheet, View } from 'react-native';
 import { ErrorState } from '../../components/feedback/ErrorState';
 import { SkeletonCards } from '../../components/feedback/Skeleton';
 import { StatTile } from '../../components/progress/StatTile';
+import { useFocusedSelector } from '../../hooks/useFocusedSelector';
 import { getErrorMessage } from '../../i18n/error-text';
 import { selectIsCardCacheLoaded } from '../../redux/selectors/card-cache-selectors';
 import {
@@ -31,7 +32,7 @@ interface TripOverviewProps {
 export function TripOverview({ tripRef }: TripOverviewProps): ReactElement {
   const { t } = useTranslation();
   const dispatch = useStoreDispatch();
-  const counts = useStoreSelector(state => selectTripCounts(state, tripRef));
+  const counts = useFocusedSelector(state => selectTripCounts(state, tripRef));
   const isOffline = useStoreSelector(selectIsOffline);
   const errorCode = useStoreSelector(
     state => state.connection.dashboardErrorCode,

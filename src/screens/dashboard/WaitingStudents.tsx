@@ -8,13 +8,16 @@ import { Avatar } from '../../components/icons/Avatar';
 import { IconDisc } from '../../components/icons/IconDisc';
 import { ListGroup } from '../../components/list-items/ListGroup';
 import { ListRow } from '../../components/list-items/ListRow';
-import { getRiderLabel } from '../../i18n/scan-result-text';
+import { useFocusedSelector } from '../../hooks/useFocusedSelector';
 import { selectIsCardCacheLoaded } from '../../redux/selectors/card-cache-selectors';
 import {
   selectTripCounts,
   selectTripEndedAt,
 } from '../../redux/selectors/count-selectors';
-import { selectRoster } from '../../redux/selectors/trip-selectors';
+import {
+  selectTripStudents,
+  selectWaitingStudents,
+} from '../../redux/selectors/trip-selectors';
 import { useStoreSelector } from '../../redux/store/hooks';
 import type { TripRef } from '../../services/scans/trip-ref';
 
@@ -30,7 +33,12 @@ export function WaitingStudents({
   const { t } = useTranslation();
   const navigation = useNavigation();
   const isLoaded = useStoreSelector(selectIsCardCacheLoaded);
-  const roster = useStoreSelector(state => selectRoster(state, tripRef));
+  const hasStudents = useStoreSelector(
+    state => selectTripStudents(state, tripRef).length > 0,
+  );
+  const waitingStudents = useFocusedSelector(state =>
+    selectWaitingStudents(state, tripRef),
+  );
   const isTripOver = useStoreSelector(
     state =>
       selectTripCounts(state, tripRef).absent > 0 ||
@@ -39,7 +47,6 @@ export function WaitingStudents({
   if (!isLoaded) {
     return null;
   }
-  const waitingEntries = roster.filter(entry => entry.group === 'waiting');
   const waitingTitle = t(
     isTripOver ? 'dashboard.notBoarded' : 'dashboard.stillWaiting',
   );
@@ -47,28 +54,30 @@ export function WaitingStudents({
   return (
     <>
       <SectionHeading
-        title={waitingEntries.length > 0 ? waitingTitle : t('dashboard.roster')}
+        title={
+          waitingStudents.length > 0 ? waitingTitle : t('dashboard.roster')
+        }
         action={{
           label: t('dashboard.seeAll'),
           onPress: () => navigation.navigate('Roster', { tripRef }),
         }}
       />
       <ListGroup>
-        {waitingEntries.slice(0, MAX_ROW_COUNT).map(entry => (
+        {waitingStudents.slice(0, MAX_ROW_COUNT).map(student => (
           <ListRow
-            key={entry.riderKey}
-            title={getRiderLabel(entry)}
-            subtitle={entry.rosterRef}
-            leading={<Avatar name={getRiderLabel(entry)} />}
+            key={student.id}
+            title={student.fullName}
+            subtitle={student.rosterRef}
+            leading={<Avatar name={student.fullName} />}
           />
         ))}
-        {roster.length === 0 && (
+        {!hasStudents && (
           <ListRow
             title={t('dashboard.emptyRoster')}
             leading={<IconDisc icon={Users} tone="neutral" size={40} />}
           />
         )}
-        {roster.length > 0 && waitingEntries.length === 0 && (
+        {hasStudents && waitingStudents.length === 0 && (
           <ListRow
             title={t('dashboard.everyoneBoarded')}
             leading={<IconDisc icon={CheckCheck} size={40} />}

@@ -29,7 +29,7 @@ export function UnsentScansScreen(): ReactElement {
   const scrollProps = useScrollProps();
   const failedItems = useStoreSelector(selectFailedItems);
   const pendingItems = useStoreSelector(selectPendingItems);
-  // The oldest pending item holds back all the others.
+  // The oldest pending item blocks all the others.
   const delayReasonCode = pendingItems[0]?.lastError;
   const sections = [
     { key: 'failed', title: t('queue.failedSection'), data: failedItems },

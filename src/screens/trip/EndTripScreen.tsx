@@ -23,7 +23,7 @@ import { SPACING } from '../../themes/geometry';
 import { EndTripReader } from './EndTripReader';
 import { EndTripSummary } from './EndTripSummary';
 import { ManualScanSheet } from './ManualScanSheet';
-import { RosterRow } from './RosterRow';
+import { OnBusRow } from './OnBusRow';
 import { useTripRefresh } from './useTripRefresh';
 
 /** Deliberately has no control that drops everyone: a false record hides a child. */
@@ -75,8 +75,8 @@ export function EndTripScreen({
               <SkeletonCards heights={[220]} />
             ) : (
               <EndTripSummary
-                serviceDate={tripRef.serviceDate}
-                onBusCount={onBusEntries.length}
+                tripRef={tripRef}
+                listedCount={onBusEntries.length}
               />
             )}
             <QueueBanner />
@@ -85,11 +85,7 @@ export function EndTripScreen({
         }
         renderItem={({ item, index }) => (
           <GroupedItem index={index} itemCount={onBusEntries.length}>
-            <RosterRow
-              entry={item}
-              actionLabel={t('trip.end.gotOff')}
-              onPress={setSelectedEntry}
-            />
+            <OnBusRow entry={item} onDrop={setSelectedEntry} />
           </GroupedItem>
         )}
         ListFooterComponent={

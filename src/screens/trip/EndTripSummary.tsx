@@ -6,22 +6,29 @@ import { StyleSheet, View } from 'react-native';
 import { Badge } from '../../components/badges/Badge';
 import { HaloIcon } from '../../components/icons/HaloIcon';
 import { Typography } from '../../components/text/Typography';
+import { selectUnlistedRiderCount } from '../../redux/selectors/count-selectors';
 import { selectServiceDate } from '../../redux/selectors/session-selectors';
 import { useStoreSelector } from '../../redux/store/hooks';
+import type { TripRef } from '../../services/scans/trip-ref';
 import { SPACING } from '../../themes/geometry';
 import { formatLongDate } from '../../utils/format-time';
 
 interface EndTripSummaryProps {
-  serviceDate: string;
-  onBusCount: number;
+  tripRef: TripRef;
+  listedCount: number;
 }
 
 export function EndTripSummary({
-  serviceDate,
-  onBusCount,
+  tripRef,
+  listedCount,
 }: EndTripSummaryProps): ReactElement {
   const { t } = useTranslation();
   const today = useStoreSelector(selectServiceDate);
+  const unlistedCount = useStoreSelector(state =>
+    selectUnlistedRiderCount(state, tripRef),
+  );
+  const { serviceDate } = tripRef;
+  const onBusCount = listedCount + unlistedCount;
   const isEmpty = onBusCount === 0;
   return (
     <View style={styles.summary}>
@@ -40,6 +47,11 @@ export function EndTripSummary({
       <Typography tone="neutral" isCentered>
         {t(isEmpty ? 'trip.end.emptyHint' : 'trip.end.stillOnBusHint')}
       </Typography>
+      {unlistedCount > 0 && (
+        <Typography tone="warning" isCentered>
+          {t('trip.end.unlisted', { count: unlistedCount })}
+        </Typography>
+      )}
     </View>
   );
 }

@@ -35,8 +35,12 @@ function getFailureCode(scan: QueuedScan): FailureCode | null {
 
 function fromQueuedScan(
   scan: QueuedScan,
+  refusedScan: LedgerScan | undefined,
   { studentsByUid }: StudentDirectory,
 ): KnownScan {
+  // The card may have entered the cache since it was read.
+  const studentId =
+    scan.studentId ?? studentsByUid.get(scan.cardUid ?? '')?.id ?? null;
   return {
     id: scan.id,
     busId: scan.busId,
@@ -45,15 +49,15 @@ function fromQueuedScan(
     action: scan.action,
     occurredAt: scan.occurredAt,
     cardUid: scan.cardUid,
-    // The card may have entered the cache since it was read.
-    studentId:
-      scan.studentId ?? studentsByUid.get(scan.cardUid ?? '')?.id ?? null,
+    studentId,
     staffId: scan.staffId,
     syncState: scan.syncState,
     status: scan.isCardRetired ? 'rejected' : null,
     failureCode: getFailureCode(scan),
     isVoided: false,
-    studentName: null,
+    // A deactivated student is no longer in the cache.
+    studentName:
+      refusedScan?.studentId === studentId ? refusedScan.studentName : null,
     studentBusId: null,
     firstBoardedAt: null,
   };
@@ -74,7 +78,7 @@ export function combineScans(
       const storedScan = ledgerScans[item.id];
       // A refusal must not hide a queued scan: its rider is on the bus.
       if (!storedScan || storedScan.refusalCode) {
-        scansById.set(item.id, fromQueuedScan(item, directory));
+        scansById.set(item.id, fromQueuedScan(item, storedScan, directory));
       }
     } else if (item.kind === 'void') {
       const voidedScan = scansById.get(item.scanId);

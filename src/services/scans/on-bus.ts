@@ -35,11 +35,11 @@ function applyEvent({ latestEvents }: TripActivity, event: RiderEvent): void {
 }
 
 function applyDuplicateRead(activity: TripActivity, read: DuplicateRead): void {
-  // The original scan of an uncached card may have been resolved since.
-  const studentId =
-    read.studentId ??
-    activity.scans.find(scan => scan.id === read.originalScanId)?.studentId ??
-    null;
+  // The server may have resolved the same card to another student since.
+  const originalScan = activity.scans.find(
+    scan => scan.id === read.originalScanId && scan.cardUid === read.cardUid,
+  );
+  const studentId = originalScan?.studentId ?? read.studentId;
   const resolvedRead = { ...read, studentId };
   activity.duplicateReads.push(resolvedRead);
   // The rider was at the door, whatever another phone recorded before.

@@ -1,3 +1,4 @@
+import { sortByName } from '../../utils/sort-by-name';
 import { isValidScan, type KnownScan } from './known-scans';
 import { getRiderKey, type Rider, type RiderEvent } from './scan-records';
 import {
@@ -74,8 +75,6 @@ export function getNextAction({ group }: RosterEntry): RiderEvent['action'] {
   return group === 'onBus' ? 'drop' : 'board';
 }
 
-const nameCollator = new Intl.Collator();
-
 /** The bus's own students and every other rider of the trip, ordered by name. */
 export function buildRoster(
   context: TripContext,
@@ -86,11 +85,8 @@ export function buildRoster(
   for (const { id } of busStudents) {
     riders.set(id, { studentId: id, cardUid: null });
   }
-  return [...riders]
-    .map(([riderKey, rider]) =>
-      buildRosterEntry(context, rider, otherBusBoards.get(riderKey)),
-    )
-    .sort((first, second) =>
-      nameCollator.compare(first.studentName ?? '', second.studentName ?? ''),
-    );
+  const entries = [...riders].map(([riderKey, rider]) =>
+    buildRosterEntry(context, rider, otherBusBoards.get(riderKey)),
+  );
+  return sortByName(entries, entry => entry.studentName ?? '');
 }

@@ -14,6 +14,10 @@ import { toTripRef } from './trip-ref';
 /** Why an item never entered the persisted queue. */
 export type SaveErrorCode = 'storage_failed' | 'queue_full';
 
+export function isSaveError(code: string | null): code is SaveErrorCode {
+  return code === 'storage_failed' || code === 'queue_full';
+}
+
 export interface UnsavedScan extends RiderEvent {
   saveErrorCode: SaveErrorCode;
 }

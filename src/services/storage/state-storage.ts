@@ -28,6 +28,8 @@ export interface StateStorage {
   removeItem(key: string): Promise<void>;
   /** Resolves with whether the latest write of `key` succeeded. */
   waitForWrite(key: StorageKey): Promise<boolean>;
+  /** Refuses later writes, which would overwrite those of the next store. */
+  close(): void;
 }
 
 async function readState(
@@ -57,9 +59,14 @@ export async function openStateStorage(
   );
   const runSerially = createSerialExecutor();
   const latestWrites = new Map<string, Promise<boolean>>();
+  let isClosed = false;
 
   /** Repeats a failed write until it succeeds or a newer one replaces it. */
   async function writeState(key: string, state: object): Promise<void> {
+    if (isClosed) {
+      latestWrites.set(key, Promise.resolve(false));
+      return;
+    }
     const write = runSerially(() =>
       storage.setItem(key, JSON.stringify(state)),
     ).then(
@@ -82,5 +89,8 @@ export async function openStateStorage(
     setItem: (key, state) => writeState(key, { ...state }),
     removeItem: key => runSerially(() => storage.removeItem(key)),
     waitForWrite: async key => latestWrites.get(key) ?? true,
+    close() {
+      isClosed = true;
+    },
   };
 }
