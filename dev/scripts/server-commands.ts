@@ -1,10 +1,9 @@
 import { spawnSync } from 'node:child_process';
 import { existsSync } from 'node:fs';
 import path from 'node:path';
-import { DEV_DIRECTORY, PROJECT_DIRECTORY } from './paths';
+import { DEV_DIRECTORY, SERVER_DIRECTORY } from './paths';
 import { SetupError } from './setup-error';
 
-const SERVER_DIRECTORY = path.join(PROJECT_DIRECTORY, 'server');
 const DEVELOPMENT_JWT_SECRET = 'development-only-secret-for-loopback-servers';
 
 export interface ServerSettings {
