@@ -2,6 +2,7 @@
 
 import asyncio
 import socket
+import sys
 from contextlib import AsyncExitStack
 from datetime import datetime, time
 from zoneinfo import ZoneInfo
@@ -19,7 +20,8 @@ from tapaboard.models import Base, SchoolSettings
 from tests.factories import PASSWORD, TODAY, Factory
 from tests.support.clients import SocketClient, StaffClient
 from tests.support.databases import create_migrated_database
-from tests.support.settings import ALLOWED_ORIGIN, JWT_SECRET
+from tests.support.processes import ServerProcess
+from tests.support.settings import ALLOWED_ORIGIN, JWT_SECRET, build_environment
 
 
 class FixedClock(SchoolClock):
@@ -103,6 +105,29 @@ def factory(database):
 async def exit_stack():
     async with AsyncExitStack() as stack:
         yield stack
+
+
+@pytest.fixture
+def start_process(tmp_path, exit_stack):
+    async def start_process(scheme, command, environment=None):
+        process = ServerProcess(scheme, command, tmp_path, environment)
+        exit_stack.push_async_callback(process.stop)
+        await process.start()
+        return process
+
+    return start_process
+
+
+@pytest.fixture
+def start_server(start_process, database_url):
+    """Starts `tapaboard serve`. Keyword arguments override environment variables."""
+
+    async def start_server(*arguments, **variables):
+        environment = build_environment(database_url) | variables
+        command = [sys.executable, "-m", "tapaboard", "serve", *arguments]
+        return await start_process("http", command, environment)
+
+    return start_server
 
 
 @pytest.fixture

@@ -1,11 +1,9 @@
 import asyncio
-import sys
 
 import pytest
 from typer.testing import CliRunner
 
 from tapaboard.cli import cli
-from tests.deployment.processes import ServerProcess
 from tests.support.clients import StaffClient
 from tests.support.polling import TIMEOUT_SECONDS
 from tests.support.settings import build_environment
@@ -23,29 +21,6 @@ def run_command(database_url, tmp_path, monkeypatch):
         )
 
     return run_command
-
-
-@pytest.fixture
-def start_process(tmp_path, exit_stack):
-    async def start_process(scheme, command, environment=None):
-        process = ServerProcess(scheme, command, tmp_path, environment)
-        exit_stack.push_async_callback(process.stop)
-        await process.start()
-        return process
-
-    return start_process
-
-
-@pytest.fixture
-def start_server(start_process, database_url):
-    """Starts `tapaboard serve`. Keyword arguments override environment variables."""
-
-    async def start_server(*arguments, **variables):
-        environment = build_environment(database_url) | variables
-        command = [sys.executable, "-m", "tapaboard", "serve", *arguments]
-        return await start_process("http", command, environment)
-
-    return start_server
 
 
 @pytest.fixture

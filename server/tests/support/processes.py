@@ -35,6 +35,10 @@ class ServerProcess:
             self._process.terminate()
         await self._process.wait()
 
+    async def kill(self):
+        self._process.kill()
+        await self._process.wait()
+
     def read_log(self):
         return self._log_path.read_text()
 
