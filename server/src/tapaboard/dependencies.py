@@ -9,6 +9,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from tapaboard.auth.rate_limit import PasswordAttemptLimiter
 from tapaboard.auth.tokens import TokenCodec
+from tapaboard.cards.cache import CardCacheLoader
 from tapaboard.clock import SchoolClock
 from tapaboard.database import Database
 from tapaboard.realtime.publisher import Publisher
@@ -23,6 +24,7 @@ class Resources:
     token_codec: TokenCodec
     attempt_limiter: PasswordAttemptLimiter
     publisher: Publisher
+    card_cache_loader: CardCacheLoader
 
 
 # Every dependency is async, because FastAPI runs a synchronous one in a thread.

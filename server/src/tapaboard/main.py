@@ -10,6 +10,7 @@ from fastapi import FastAPI
 from tapaboard.api import Api
 from tapaboard.auth.rate_limit import PasswordAttemptLimiter
 from tapaboard.auth.tokens import TokenCodec
+from tapaboard.cards.cache import CardCacheLoader
 from tapaboard.clock import SchoolClock
 from tapaboard.config import Settings
 from tapaboard.database import Database
@@ -52,5 +53,6 @@ def create_app(settings: Settings | None = None, clock: SchoolClock | None = Non
         token_codec=token_codec,
         attempt_limiter=PasswordAttemptLimiter(redis_url),
         publisher=Publisher(socket_server, reauthorizer),
+        card_cache_loader=CardCacheLoader(database, clock),
     )
     return app

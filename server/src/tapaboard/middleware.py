@@ -14,6 +14,7 @@ from tapaboard.error_handlers import build_error_response
 
 # The largest import file, 1 MiB, plus its multipart framing.
 MAX_BODY_BYTES = (1024 + 64) * 1024
+GZIP_LEVEL = 4
 
 
 @dataclass
@@ -92,7 +93,7 @@ def build_middleware(allowed_origins: list[str]) -> list[Middleware]:
             allow_headers=["Authorization", "If-None-Match"],
             expose_headers=["Content-Disposition", "ETag"],
         ),
-        Middleware(GZipMiddleware, minimum_size=1400, compresslevel=4),
+        Middleware(GZipMiddleware, minimum_size=1400, compresslevel=GZIP_LEVEL),
         Middleware(UnhandledErrorMiddleware),
         Middleware(BodyLimitMiddleware),
     ]

@@ -31,6 +31,14 @@ async def test_json_from_postgresql_matches_the_documented_schema(attendant):
     assert CardsCache.model_validate(cache).model_dump(mode="json") == cache
 
 
+@pytest.mark.parametrize(("accepted", "expected_encoding"), [("gzip", "gzip"), ("identity", None)])
+async def test_cache_is_compressed_if_the_client_accepts_it(attendant, accepted, expected_encoding):
+    response = await attendant.get("/cards-cache", headers={"Accept-Encoding": accepted})
+
+    assert response.headers.get("Content-Encoding") == expected_encoding
+    assert len(response.json()["buses"]) == 1
+
+
 async def test_cache_includes_students_of_other_buses(attendant, factory, other_bus):
     await factory.create_student(other_bus)
 

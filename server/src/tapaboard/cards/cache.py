@@ -1,63 +1,71 @@
-"""The card cache that phones download.
+"""Serves the card cache, which every phone refetches at once after a change."""
 
-Every phone refetches it after a change. PostgreSQL builds the JSON, because serializing a large
-school in Python would block the event loop, and with it the scans.
-"""
+import asyncio
+import gzip
+from dataclasses import dataclass
+from hashlib import sha256
+from typing import Self
 
-from collections.abc import Sequence
-from datetime import date
-from typing import Any
-
-from sqlalchemy import ColumnElement, SQLColumnExpression, Text, and_, bindparam, cast, func, select
-from sqlalchemy.ext.asyncio import AsyncSession
+from fastapi.concurrency import run_in_threadpool
 
 from tapaboard.assignments.service import list_assignments
 from tapaboard.auth.sessions import Caller
-from tapaboard.buses.queries import build_natural_order
-from tapaboard.cards.queries import HELD_CARDS
+from tapaboard.cards.cache_query import SELECT_CACHE_JSON
 from tapaboard.cards.schemas import CardsCache
-from tapaboard.models import Bus, BusMembership, Card, Student
+from tapaboard.clock import SchoolClock
+from tapaboard.database import Database
+from tapaboard.middleware import GZIP_LEVEL
 
 
-def _build_json_array(
-    item: SQLColumnExpression[Any], *, order_by: Sequence[SQLColumnExpression[Any]]
-) -> ColumnElement[Any]:
-    """The fixed order makes equal data give an equal ETag."""
-    return func.to_json(func.array(select(item).order_by(*order_by).scalar_subquery()))
+@dataclass(frozen=True)
+class CacheSnapshot:
+    """A serialized CardsCache."""
+
+    content: bytes
+    gzip_content: bytes
+    digest: str
+
+    @classmethod
+    def from_json(cls, cache_json: str) -> Self:
+        content = cache_json.encode()
+        return cls(content, gzip.compress(content, GZIP_LEVEL), sha256(content).hexdigest())
 
 
-_students = (
-    select(
-        Student.id,
-        Student.roster_ref.label("rosterRef"),
-        Student.full_name.label("fullName"),
-        # Until the start date of a scheduled move, the student still rides the previous bus.
-        func.coalesce(BusMembership.bus_id, Student.bus_id).label("busId"),
-        HELD_CARDS.c.card_uid.label("cardUid"),
-    )
-    .select_from(Student)
-    .outerjoin(HELD_CARDS)
-    .outerjoin(
-        BusMembership,
-        and_(BusMembership.student_id == Student.id, BusMembership.covers_date(bindparam("today"))),
-    )
-    .where(Student.active)
-    .subquery()
+_EMPTY_SNAPSHOT = CacheSnapshot.from_json(
+    CardsCache(students=[], retired_uids=[], buses=[]).model_dump_json()
 )
-_retired_cards = select(Card.uid).where(Card.retired_at.is_not(None)).subquery()
-_buses = select(Bus.id, Bus.number, Bus.route_name.label("routeName"), Bus.active).subquery()
-_cache = select(
-    _build_json_array(_students.table_valued(), order_by=[_students.c.id]).label("students"),
-    _build_json_array(_retired_cards.c.uid, order_by=[_retired_cards.c.uid]).label("retiredUids"),
-    _build_json_array(_buses.table_valued(), order_by=build_natural_order(_buses.c.number)).label(
-        "buses"
-    ),
-).subquery()
-_SELECT_CACHE_JSON = select(cast(func.to_json(_cache.table_valued()), Text))
 
 
-async def build_cache_json(session: AsyncSession, *, caller: Caller, today: date) -> str:
-    """Return a serialized CardsCache."""
-    if not caller.is_admin and not await list_assignments(session, today=today, staff_id=caller.id):
-        return CardsCache(students=[], retired_uids=[], buses=[]).model_dump_json()
-    return (await session.execute(_SELECT_CACHE_JSON, {"today": today})).scalar_one()
+class CardCacheLoader:
+    """Lets concurrent requests share one query. One each would leave no connection for scans."""
+
+    def __init__(self, database: Database, clock: SchoolClock) -> None:
+        self._database = database
+        self._clock = clock
+        self._lock = asyncio.Lock()
+        self._query_count = 0
+        self._snapshot_query_number = 0
+        self._snapshot = _EMPTY_SNAPSHOT
+
+    async def load_snapshot(self, caller: Caller) -> CacheSnapshot:
+        """The snapshot includes every change that was committed before this call."""
+        # A query that is already running may have missed such a change.
+        next_query_number = self._query_count + 1
+        if not caller.is_admin and not await self._has_assignment(caller):
+            return _EMPTY_SNAPSHOT
+        async with self._lock:
+            if self._snapshot_query_number < next_query_number:
+                self._query_count += 1
+                self._snapshot = await self._query_snapshot()
+                self._snapshot_query_number = self._query_count
+            return self._snapshot
+
+    async def _has_assignment(self, caller: Caller) -> bool:
+        today = self._clock.get_today()
+        async with self._database.open_session() as session:
+            return bool(await list_assignments(session, today=today, staff_id=caller.id))
+
+    async def _query_snapshot(self) -> CacheSnapshot:
+        async with self._database.open_autocommit_connection() as connection:
+            result = await connection.execute(SELECT_CACHE_JSON, {"today": self._clock.get_today()})
+        return await run_in_threadpool(CacheSnapshot.from_json, result.scalar_one())

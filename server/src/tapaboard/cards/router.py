@@ -1,15 +1,13 @@
-from hashlib import sha256
 from http import HTTPStatus
 from typing import Annotated
 from uuid import UUID
 
-from fastapi import APIRouter, BackgroundTasks, Depends, Header, Path, Response
+from fastapi import APIRouter, BackgroundTasks, Depends, Header, Path, Request, Response
 
 from tapaboard.auth.dependencies import CallerDep, SuperadminDep, require_admin
 from tapaboard.cards import service
-from tapaboard.cards.cache import build_cache_json
 from tapaboard.cards.schemas import Card, CardCreate, CardLinkCreate, CardList, CardsCache, UidText
-from tapaboard.dependencies import ClockDep, PublisherDep, SessionDep
+from tapaboard.dependencies import PublisherDep, ResourcesDep, SessionDep
 
 router = APIRouter(tags=["cards"])
 
@@ -20,19 +18,21 @@ router = APIRouter(tags=["cards"])
     responses={304: {"description": "The ETag in If-None-Match is current"}},
 )
 async def get_cards_cache(
+    request: Request,
     caller: CallerDep,
-    session: SessionDep,
-    clock: ClockDep,
+    resources: ResourcesDep,
     if_none_match: Annotated[str, Header()] = "",
 ) -> Response:
     """The cache is empty for an attendant who has no current or future assignment."""
-    cache_json = await build_cache_json(session, caller=caller, today=clock.get_today())
-    content = cache_json.encode()
-    digest = sha256(content).hexdigest()
+    snapshot = await resources.card_cache_loader.load_snapshot(caller)
     # The tag is weak because it stands for both the compressed and the plain body.
-    headers = {"ETag": f'W/"{digest}"'}
-    if digest in if_none_match:
+    headers = {"ETag": f'W/"{snapshot.digest}"'}
+    if snapshot.digest in if_none_match:
         return Response(status_code=HTTPStatus.NOT_MODIFIED, headers=headers)
+    content = snapshot.content
+    if "gzip" in request.headers.get("Accept-Encoding", ""):
+        content = snapshot.gzip_content
+        headers["Content-Encoding"] = "gzip"
     return Response(content, media_type="application/json", headers=headers)
 
 
