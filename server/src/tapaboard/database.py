@@ -30,8 +30,12 @@ class Database:
                 # asyncpg parses the URL itself, so libpq parameters such as sslmode work.
                 "dsn": url,
                 "timeout": CONNECTION_TIMEOUT_SECONDS,
-                # JIT compilation takes longer than any of this server's queries.
-                "server_settings": {"jit": "off"},
+                "server_settings": {
+                    # JIT compilation takes longer than any of this server's queries.
+                    "jit": "off",
+                    # The format of a date in an exported file.
+                    "DateStyle": "ISO",
+                },
             },
             isolation_level="AUTOCOMMIT",
             skip_autocommit_rollback=True,
@@ -83,9 +87,12 @@ async def begin_transaction(connection: AsyncConnection) -> AsyncIterator[AsyncS
 def is_database_unavailable(error: BaseException) -> bool:
     """Tell an outage, which a retry can outlast, from a fault in a statement."""
     if isinstance(error, exc.DBAPIError):
-        sqlstate = getattr(error.orig, "sqlstate", None) or ""
-        return error.connection_invalidated or sqlstate.startswith(_UNAVAILABLE_SQLSTATE_CLASSES)
-    return isinstance(error, OSError | exc.TimeoutError)
+        return error.connection_invalidated or _has_unavailable_sqlstate(error.orig)
+    return isinstance(error, OSError) or _has_unavailable_sqlstate(error)
+
+
+def _has_unavailable_sqlstate(error: BaseException | None) -> bool:
+    return (getattr(error, "sqlstate", None) or "").startswith(_UNAVAILABLE_SQLSTATE_CLASSES)
 
 
 def run_transaction(url: str, operation: Callable[[AsyncSession], Awaitable[ResultT]]) -> ResultT:

@@ -74,6 +74,23 @@ async def test_history_of_a_former_bus_holds_only_the_assigned_dates(
     assert {summary["date"] for summary in history} == {str(YESTERDAY)}
 
 
+async def test_each_date_counts_the_bus_that_the_attendant_had_on_it(
+    attendant, admin, bus, other_bus, card, factory
+):
+    earlier_date = YESTERDAY - timedelta(days=1)
+    await factory.update_rows(Assignment, {"end_date": earlier_date})
+    await factory.create_assignment(
+        attendant.staff, other_bus, start_date=YESTERDAY, end_date=YESTERDAY
+    )
+    await admin.post_scan(bus, card, serviceDate=earlier_date)
+    await admin.post_scan(other_bus, card, serviceDate=YESTERDAY)
+
+    history = await get_history(attendant)
+
+    mornings = [(day["date"], day["present"]) for day in history if day["trip"] == "morning"]
+    assert mornings == [(str(YESTERDAY), 0), (str(earlier_date), 1)]
+
+
 @pytest.mark.usefixtures("four_of_ten_boarded")
 async def test_attendant_without_a_bus_today_sees_the_dates_that_they_worked(attendant, factory):
     await factory.update_rows(Assignment, {"start_date": YESTERDAY, "end_date": YESTERDAY})

@@ -44,6 +44,15 @@ async def test_trip_has_its_counts_and_last_scan_time(admin, factory, bus, card)
     assert counts["lastScanAt"] == scan["occurredAt"]
 
 
+async def test_board_on_another_bus_counts_for_the_students_own_bus(admin, other_bus, card):
+    await admin.post_scan(other_bus, card)
+
+    statuses = await list_statuses(admin)
+
+    boarded_trips = [get_trip_key(status) for status in statuses if status["counts"]["boarded"]]
+    assert boarded_trips == [("12", str(TODAY), "morning")]
+
+
 async def test_attendant_is_listed_only_on_their_newest_bus(admin, attendant, factory, other_bus):
     await factory.create_assignment(attendant.staff, other_bus, start_date=TODAY, end_date=TODAY)
 

@@ -1,39 +1,52 @@
-"""Raw scans as a CSV file for a spreadsheet."""
+"""Raw scans as a CSV file for a spreadsheet.
 
-import csv
-import io
+PostgreSQL writes the file, because doing so in Python would block the event loop.
+"""
+
+from codecs import BOM_UTF8
 from collections.abc import Sequence
 from datetime import datetime
 from zoneinfo import ZoneInfo
 
-from sqlalchemy import func, select
+from sqlalchemy import ColumnElement, SQLColumnExpression, Text, bindparam, case, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from tapaboard.attendance.history import NO_BOARD_RECORDED, match_bus_dates
 from tapaboard.attendance.scope import BusDate
+from tapaboard.csv_copy import copy_to_csv
 from tapaboard.models import Bus, Scan, Staff, Student
 
 _FORMULA_PREFIXES = ("=", "+", "-", "@", "\t", "\r", "\n")
 # A spreadsheet would read a UID such as 04123456 or 0412E456 as a number.
-_UID_WITH_COLONS = func.regexp_replace(Scan.card_uid, "(..)(?!$)", r"\1:", "g")
+_UID_WITH_COLONS = func.rtrim(func.regexp_replace(Scan.card_uid, "..", r"\&:", "g"), ":")
+
+
+def _escape_formula(text: SQLColumnExpression[str]) -> ColumnElement[str]:
+    return case((func.left(text, 1).in_(_FORMULA_PREFIXES), "'" + text), else_=text)
+
+
+def _format_local_time(timestamp: SQLColumnExpression[datetime | None]) -> ColumnElement[str]:
+    local_time = func.timezone(bindparam("timezone", type_=Text), timestamp)
+    return func.to_char(local_time, "YYYY-MM-DD HH24:MI:SS")
+
 
 # The labels are the file's header row.
 _SELECT_EXPORT_ROWS = (
     select(
         Scan.service_date.label("date"),
-        Bus.number.label("bus"),
+        _escape_formula(Bus.number).label("bus"),
         Scan.trip,
-        Scan.occurred_at.label("time"),
+        _format_local_time(Scan.occurred_at).label("time"),
         Scan.action,
-        Student.roster_ref,
-        Student.full_name.label("student"),
+        _escape_formula(Student.roster_ref).label("roster_ref"),
+        _escape_formula(Student.full_name).label("student"),
         _UID_WITH_COLONS.label("card_uid"),
         Scan.source,
         Scan.status,
         Scan.reason_code.label("reason"),
-        NO_BOARD_RECORDED,
-        Scan.voided_at.label("undone_at"),
-        Staff.display_name.label("staff"),
+        case((NO_BOARD_RECORDED, "yes")).label("no_board_recorded"),
+        _format_local_time(Scan.voided_at).label("undone_at"),
+        _escape_formula(Staff.display_name).label("staff"),
     )
     .join_from(Scan, Bus)
     .join(Staff, Staff.id == Scan.staff_id)
@@ -46,19 +59,5 @@ async def export_scans(
     session: AsyncSession, *, bus_dates: Sequence[BusDate], timezone: ZoneInfo
 ) -> bytes:
     """Return the file, oldest scan first. Excel needs its BOM to read it as UTF-8."""
-    rows = await session.execute(_SELECT_EXPORT_ROWS.where(match_bus_dates(bus_dates)))
-    output = io.StringIO()
-    writer = csv.writer(output)
-    writer.writerow(rows.keys())
-    writer.writerows([_format_cell(value, timezone) for value in row] for row in rows)
-    return output.getvalue().encode("utf-8-sig")
-
-
-def _format_cell(value: object, timezone: ZoneInfo) -> object:
-    if isinstance(value, str):
-        return f"'{value}" if value.startswith(_FORMULA_PREFIXES) else value
-    if isinstance(value, bool):
-        return "yes" if value else ""
-    if isinstance(value, datetime):
-        return value.astimezone(timezone).replace(tzinfo=None, microsecond=0)
-    return value
+    statement = _SELECT_EXPORT_ROWS.where(match_bus_dates(Scan.__table__, bus_dates))
+    return BOM_UTF8 + await copy_to_csv(session, statement.params(timezone=timezone.key))

@@ -9,11 +9,11 @@ from sqlalchemy import func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from tapaboard.assignments.service import list_effective_assignments
-from tapaboard.attendance.counts import Counts, TripKey, count_trips
+from tapaboard.attendance.counts import Counts, TripKey, count_school_trips, count_trips
 from tapaboard.buses.queries import list_buses
 from tapaboard.buses.schemas import BusAttendant, BusTripStatus
 from tapaboard.clock import SchoolClock
-from tapaboard.enums import ScanAction, Trip
+from tapaboard.enums import ScanAction
 from tapaboard.models import Scan
 from tapaboard.schemas import Bus
 
@@ -28,9 +28,12 @@ async def list_trip_statuses(
     previous_keys = await _list_unfinished_trips(
         session, bus_ids=list(buses), service_date=service_date - timedelta(days=1)
     )
-    keys = [TripKey(bus_id, service_date, trip) for bus_id in buses for trip in Trip]
-    previous_statuses = await _build_statuses(session, previous_keys, clock=clock, buses=buses)
-    statuses = await _build_statuses(session, keys, clock=clock, buses=buses)
+    previous_counts = await count_trips(session, clock=clock, keys=previous_keys)
+    counts = await count_school_trips(
+        session, clock=clock, all_bus_ids=list(buses), service_date=service_date
+    )
+    previous_statuses = await _build_statuses(session, previous_counts, buses)
+    statuses = await _build_statuses(session, counts, buses)
     listed_statuses = [
         *(status for status in previous_statuses if status.counts.on_bus_count),
         *(status for status in statuses if status.bus.active or status.counts.on_bus_count),
@@ -56,13 +59,14 @@ async def _list_unfinished_trips(
 
 
 async def _build_statuses(
-    session: AsyncSession, keys: Sequence[TripKey], *, clock: SchoolClock, buses: Mapping[UUID, Bus]
+    session: AsyncSession, trip_counts: Sequence[Counts], buses: Mapping[UUID, Bus]
 ) -> list[BusTripStatus]:
-    """All `keys` have one service date."""
-    if not keys:
+    """All `trip_counts` have one service date."""
+    if not trip_counts:
         return []
+    service_date = trip_counts[0].service_date
     attendants: dict[UUID, list[BusAttendant]] = defaultdict(list)
-    for assignment in await list_effective_assignments(session, service_date=keys[0].service_date):
+    for assignment in await list_effective_assignments(session, service_date=service_date):
         attendants[assignment.bus_id].append(BusAttendant.model_validate(assignment.staff))
     return [
         BusTripStatus(
@@ -71,7 +75,7 @@ async def _build_statuses(
             attendants=attendants[counts.bus_id],
             needs_attention=_needs_attention(counts),
         )
-        for counts in await count_trips(session, clock=clock, keys=keys)
+        for counts in trip_counts
     ]
 
 

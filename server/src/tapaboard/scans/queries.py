@@ -1,29 +1,15 @@
 """SQL fragments for reading scans."""
 
-from datetime import date, datetime
+from datetime import date
 from uuid import UUID
 
 from sqlalchemy import ScalarSelect, SQLColumnExpression, case, select
 from sqlalchemy.orm import aliased
 
-from tapaboard.enums import ScanStatus, Trip
+from tapaboard.enums import ScanStatus
 from tapaboard.models import BusMembership, Scan, Student
 
 _StudentId = SQLColumnExpression[UUID | None]
-
-
-def select_boarding_time(
-    student_id: _StudentId, service_date: SQLColumnExpression[date], trip: SQLColumnExpression[Trip]
-) -> ScalarSelect[datetime]:
-    """Select the time of the student's accepted Board on any bus, or null."""
-    board = aliased(Scan, name="board")
-    return (
-        select(board.occurred_at)
-        .where(board.student_id == student_id, board.service_date == service_date)
-        .where(board.trip == trip, board.is_accepted_board())
-        .correlate_except(board)
-        .scalar_subquery()
-    )
 
 
 def select_student_name(student_id: _StudentId) -> ScalarSelect[str]:
@@ -46,7 +32,15 @@ def select_student_bus_id(
     )
 
 
-BOARDING_TIME = select_boarding_time(Scan.student_id, Scan.service_date, Scan.trip)
+_board = aliased(Scan, name="board")
+# The time of the student's accepted Board of the same trip on any bus, or null.
+BOARDING_TIME = (
+    select(_board.occurred_at)
+    .where(_board.student_id == Scan.student_id, _board.service_date == Scan.service_date)
+    .where(_board.trip == Scan.trip, _board.is_accepted_board())
+    .correlate_except(_board)
+    .scalar_subquery()
+)
 NEWEST_FIRST = (Scan.occurred_at.desc(), Scan.received_at.desc())
 
 # Every field of the Scan schema.
