@@ -1,6 +1,6 @@
 """Student search by name or roster number."""
 
-from sqlalchemy import ColumnElement, SQLColumnExpression, Text, func, select
+from sqlalchemy import ColumnElement, SQLColumnExpression, Text, func, literal_column, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from tapaboard.cards.queries import HELD_CARDS
@@ -47,4 +47,5 @@ def _match_word(word: str) -> ColumnElement[bool]:
 
 
 def _fold_text(text: SQLColumnExpression[str] | str) -> ColumnElement[str]:
-    return func.lower(func.unaccent(text), type_=Text)
+    # Without the dictionary's name, unaccent looks it up again for each row.
+    return func.lower(func.unaccent(literal_column("'unaccent'"), text), type_=Text)
