@@ -7,6 +7,7 @@ from fastapi.routing import iter_route_contexts
 
 from tapaboard.api import Api
 from tests.factories import TODAY
+from tests.support.clients import get_error
 
 # Each caller may do everything that the earlier ones may.
 CALLERS = ["anonymous", "attendant", "admin", "superadmin"]
@@ -76,6 +77,6 @@ async def test_route_admits_only_its_roles(client, factory, sign_in, route, call
     if CALLERS.index(caller) >= CALLERS.index(MINIMUM_CALLERS[route]):
         assert response.status_code in {200, 204, 404, 422}
     elif caller == "anonymous":
-        assert (response.status_code, response.json()["code"]) == (401, "invalid_token")
+        assert get_error(response) == (401, "invalid_token")
     else:
-        assert (response.status_code, response.json()["code"]) == (403, "forbidden")
+        assert get_error(response) == (403, "forbidden")

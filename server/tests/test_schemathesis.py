@@ -40,6 +40,7 @@ async def test_generated_requests_cause_no_server_error(
     """)
 
     process = await asyncio.create_subprocess_exec(
+        sys.executable,  # Poetry can give the script a relative shebang.
         Path(sys.executable).with_name("schemathesis"),
         "run",
         f"{server_url}/openapi.json",

@@ -3,12 +3,7 @@ from zoneinfo import ZoneInfo
 
 import pytest
 
-from tests.factories import (
-    TODAY,
-    TOMORROW,
-    YESTERDAY,
-    offset_now,
-)
+from tests.factories import TODAY, TOMORROW, YESTERDAY, offset_now
 
 
 async def test_board_moves_a_student_from_remaining_to_boarded(attendant, bus, card, factory):

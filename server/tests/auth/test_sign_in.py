@@ -5,9 +5,7 @@ import httpx
 import pytest
 
 from tapaboard.auth.passwords import hash_password
-from tests.factories import (
-    PASSWORD,
-)
+from tests.factories import PASSWORD
 from tests.support.clients import get_error
 
 WRONG_PASSWORD = "not the password"

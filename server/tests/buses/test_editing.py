@@ -3,6 +3,7 @@ from uuid import uuid4
 import pytest
 
 from tests.factories import YESTERDAY
+from tests.support.clients import get_error
 
 
 async def test_created_bus_is_listed(admin):
@@ -32,26 +33,26 @@ async def test_edit_may_repeat_the_own_number(admin, bus):
 async def test_new_bus_cannot_take_a_number(admin, bus):
     response = await admin.post("/buses", json={"number": bus.number, "routeName": "Harbor"})
 
-    assert (response.status_code, response.json()["code"]) == (409, "bus_number_taken")
+    assert get_error(response) == (409, "bus_number_taken")
 
 
 async def test_edit_cannot_take_a_number(admin, bus, other_bus):
     response = await admin.patch(f"/buses/{bus.id}", json={"number": other_bus.number})
 
-    assert (response.status_code, response.json()["code"]) == (409, "bus_number_taken")
+    assert get_error(response) == (409, "bus_number_taken")
 
 
 async def test_unknown_bus_is_404(admin):
     response = await admin.patch(f"/buses/{uuid4()}", json={})
 
-    assert (response.status_code, response.json()["code"]) == (404, "bus_not_found")
+    assert get_error(response) == (404, "bus_not_found")
 
 
 @pytest.mark.usefixtures("student")
 async def test_bus_with_students_cannot_be_deactivated(admin, bus):
     response = await admin.patch(f"/buses/{bus.id}", json={"active": False})
 
-    assert (response.status_code, response.json()["code"]) == (409, "bus_has_students")
+    assert get_error(response) == (409, "bus_has_students")
 
 
 async def test_bus_with_only_former_students_can_be_deactivated(admin, factory, bus):

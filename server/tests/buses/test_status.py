@@ -1,12 +1,9 @@
-from datetime import UTC, datetime, timedelta
+from uuid import UUID
 
 import pytest
 
-from tests.factories import TODAY, TOMORROW, YESTERDAY
-
-
-def subtract_minutes_from_now(minutes):
-    return datetime.now(UTC) - timedelta(minutes=minutes)
+from tapaboard.models import Assignment
+from tests.factories import TODAY, TOMORROW, YESTERDAY, offset_now
 
 
 async def list_statuses(user, **params):
@@ -66,21 +63,21 @@ async def test_attendant_is_listed_only_on_their_newest_bus(admin, attendant, fa
 
 @pytest.mark.parametrize(("minutes", "expected"), [(25, False), (31, True)])
 async def test_occupied_bus_needs_attention_after_30_minutes(admin, bus, card, minutes, expected):
-    await admin.post_scan(bus, card, scannedAt=subtract_minutes_from_now(minutes))
+    await admin.post_scan(bus, card, scannedAt=offset_now(minutes=-minutes))
 
     assert (await list_statuses(admin))[0]["needsAttention"] is expected
 
 
 async def test_empty_bus_needs_no_attention(admin, bus, card):
-    await admin.post_scan(bus, card, scannedAt=subtract_minutes_from_now(60))
-    await admin.post_scan(bus, card, action="drop", scannedAt=subtract_minutes_from_now(45))
+    await admin.post_scan(bus, card, scannedAt=offset_now(minutes=-60))
+    await admin.post_scan(bus, card, action="drop", scannedAt=offset_now(minutes=-45))
 
     assert (await list_statuses(admin))[0]["needsAttention"] is False
 
 
 @pytest.mark.usefixtures("other_bus")
 async def test_trip_that_needs_attention_comes_first(admin, bus, card):
-    await admin.post_scan(bus, card, trip="evening", scannedAt=subtract_minutes_from_now(45))
+    await admin.post_scan(bus, card, trip="evening", scannedAt=offset_now(minutes=-45))
 
     assert get_trip_key((await list_statuses(admin))[0]) == ("12", str(TODAY), "evening")
 
@@ -93,6 +90,27 @@ async def test_previous_days_trip_is_listed_while_a_student_is_on_the_bus(admin,
         ("12", str(TODAY), "morning"),
         ("12", str(TODAY), "evening"),
     ]
+
+
+async def test_ended_assignment_names_the_attendant_of_the_previous_day_only(
+    admin, attendant, factory, bus, card
+):
+    await attendant.post_scan(bus, card, serviceDate=YESTERDAY, trip="evening")
+    await factory.update_rows(Assignment, {"ended_at": offset_now(), "end_date": TODAY})
+
+    statuses = await list_statuses(admin)
+
+    assert [len(status["attendants"]) for status in statuses] == [1, 0, 0]
+
+
+async def test_previous_days_trips_are_in_bus_number_order(admin, factory, card):
+    for number, bus_id in [("10", UUID(int=1)), ("9", UUID(int=2))]:
+        bus = await factory.create_bus(id=bus_id, number=number)
+        await admin.post_scan(bus, card, serviceDate=YESTERDAY)
+
+    statuses = await list_statuses(admin)
+
+    assert [status["bus"]["number"] for status in statuses[:2]] == ["9", "10"]
 
 
 async def test_inactive_bus_is_listed_while_a_student_is_on_it(admin, other_bus, card):

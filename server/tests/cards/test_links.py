@@ -5,6 +5,7 @@ from uuid import uuid4
 import pytest
 
 from tests.factories import build_scan
+from tests.support.clients import get_error
 
 
 @pytest.fixture
@@ -60,14 +61,14 @@ async def test_second_retirement_keeps_the_first_time(admin, bus, card):
 async def test_card_of_another_student_is_refused(admin, card, other_student):
     response = await link_card(admin, card, other_student)
 
-    assert (response.status_code, response.json()["code"]) == (409, "card_already_linked")
+    assert get_error(response) == (409, "card_already_linked")
 
 
 @pytest.mark.usefixtures("card")
 async def test_second_card_is_refused(admin, spare_card, student):
     response = await link_card(admin, spare_card, student)
 
-    assert (response.status_code, response.json()["code"]) == (409, "student_has_card")
+    assert get_error(response) == (409, "student_has_card")
 
 
 async def test_retired_card_cannot_be_linked(admin, factory, student):
@@ -75,19 +76,19 @@ async def test_retired_card_cannot_be_linked(admin, factory, student):
 
     response = await link_card(admin, retired_card, student)
 
-    assert (response.status_code, response.json()["code"]) == (409, "card_retired")
+    assert get_error(response) == (409, "card_retired")
 
 
 async def test_inactive_student_cannot_get_a_card(admin, factory, bus, spare_card):
     response = await link_card(admin, spare_card, await factory.create_student(bus, active=False))
 
-    assert (response.status_code, response.json()["code"]) == (409, "student_inactive")
+    assert get_error(response) == (409, "student_inactive")
 
 
 async def test_unlinking_an_unlinked_card_is_refused(admin, spare_card):
     response = await admin.post(f"/cards/{spare_card.id}/unlink")
 
-    assert (response.status_code, response.json()["code"]) == (409, "card_not_linked")
+    assert get_error(response) == (409, "card_not_linked")
 
 
 async def test_replacement_retires_one_card_and_links_the_other(admin, card, spare_card, student):
@@ -115,7 +116,7 @@ async def test_replacing_a_card_with_itself_keeps_it_linked(admin, card, student
 async def test_unknown_card_is_404(admin, student, action):
     response = await admin.post(f"/cards/{uuid4()}/{action}", json={"studentId": str(student.id)})
 
-    assert (response.status_code, response.json()["code"]) == (404, "card_not_found")
+    assert get_error(response) == (404, "card_not_found")
 
 
 async def test_concurrent_links_of_one_card_give_one_conflict(

@@ -2,6 +2,8 @@ import asyncio
 
 import pytest
 
+from tests.support.clients import get_error
+
 
 async def test_registered_card_is_normalized_and_unlinked(superadmin):
     response = await superadmin.post("/cards", json={"uid": "5a:3c:9e:21", "label": " Blue 1 "})
@@ -20,7 +22,7 @@ async def test_blank_label_is_null(superadmin):
 async def test_existing_uid_is_refused(superadmin, card):
     response = await superadmin.post("/cards", json={"uid": card.uid.lower()})
 
-    assert (response.status_code, response.json()["code"]) == (409, "card_already_registered")
+    assert get_error(response) == (409, "card_already_registered")
 
 
 async def test_concurrent_registrations_create_one_card(superadmin):
@@ -37,7 +39,7 @@ async def test_concurrent_registrations_create_one_card(superadmin):
 async def test_unusable_uid_is_refused(superadmin, uid, expected_code):
     response = await superadmin.post("/cards", json={"uid": uid})
 
-    assert (response.status_code, response.json()["code"]) == (422, expected_code)
+    assert get_error(response) == (422, expected_code)
 
 
 async def test_lookup_returns_the_card_and_its_holder(admin, factory, student, card):

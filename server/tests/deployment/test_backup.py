@@ -2,11 +2,7 @@ import asyncio
 import os
 from pathlib import Path
 
-from tests.factories import (
-    TODAY,
-    YESTERDAY,
-    build_scan,
-)
+from tests.factories import TODAY, YESTERDAY, build_scan
 from tests.support.databases import create_empty_database
 
 DEPLOYMENT_GUIDE = Path(__file__).parents[3] / "docs" / "deployment.md"

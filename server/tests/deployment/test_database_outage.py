@@ -3,9 +3,7 @@ from contextlib import asynccontextmanager
 
 from sqlalchemy import make_url
 
-from tests.factories import (
-    build_scan,
-)
+from tests.factories import build_scan
 from tests.support.clients import get_error
 from tests.support.databases import execute_sql
 

@@ -4,9 +4,7 @@ import socket
 import pytest
 from redis.asyncio import Redis
 
-from tests.factories import (
-    PASSWORD,
-)
+from tests.factories import PASSWORD
 from tests.support.polling import wait_until
 
 

@@ -1,6 +1,6 @@
 import pytest
 
-from tests.deployment.processes import find_free_port
+from tests.support.processes import find_free_port
 
 
 @pytest.mark.parametrize("name", ["DATABASE_URL", "JWT_SECRET", "SCHOOL_TIMEZONE"])

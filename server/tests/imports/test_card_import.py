@@ -4,6 +4,7 @@ from unittest.mock import Mock
 import pytest
 
 from tapaboard.models import Card, ImportJob
+from tests.support.clients import get_error
 
 MIXED_FILE = (
     b"uid,label,student_ref\n"
@@ -133,7 +134,7 @@ async def test_sample_uid_converts_every_row(import_cards):
 async def test_sample_uid_that_is_not_in_the_file_is_refused(import_cards):
     response = await import_cards(DESK_READER_FILE, sampleUid="11AA22BB")
 
-    assert (response.status_code, response.json()["code"]) == (422, "sample_not_in_file")
+    assert get_error(response) == (422, "sample_not_in_file")
 
 
 async def test_concurrent_imports_create_each_card_once(import_cards, factory):

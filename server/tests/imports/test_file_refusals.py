@@ -3,6 +3,8 @@ import zipfile
 
 import pytest
 
+from tests.support.clients import get_error
+
 ONE_MEGABYTE = 1024 * 1024
 
 
@@ -33,7 +35,7 @@ def build_card_file(row_count):
 async def test_unusable_file_is_refused_with_its_cause(import_cards, content, expected_code):
     response = await import_cards(content)
 
-    assert (response.status_code, response.json()["code"]) == (422, expected_code)
+    assert get_error(response) == (422, expected_code)
 
 
 async def test_missing_uid_column_is_named(import_cards):
@@ -65,7 +67,7 @@ async def test_unclosed_quote_names_its_row(import_cards, last_label):
 async def test_file_over_one_megabyte_is_refused(import_cards, byte_count):
     response = await import_cards(build_card_file(1).ljust(byte_count, b"\n"))
 
-    assert (response.status_code, response.json()["code"]) == (413, "payload_too_large")
+    assert get_error(response) == (413, "payload_too_large")
 
 
 async def test_file_at_both_limits_is_imported(import_cards):

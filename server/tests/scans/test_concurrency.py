@@ -4,13 +4,8 @@ from datetime import datetime
 
 from sqlalchemy import text
 
-from tapaboard.models import (
-    Bus,
-    Scan,
-)
-from tests.factories import (
-    build_scan,
-)
+from tapaboard.models import Bus, Scan
+from tests.factories import build_scan
 from tests.support.polling import wait_until
 
 

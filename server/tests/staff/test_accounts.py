@@ -4,6 +4,7 @@ import pytest
 
 from tests.factories import PASSWORD
 from tests.staff.api_calls import patch_staff, post_staff
+from tests.support.clients import get_error
 
 NEW_PASSWORD = "a different password"
 
@@ -35,13 +36,13 @@ async def test_response_has_no_password_field(admin):
 async def test_new_account_cannot_take_an_email(admin):
     response = await post_staff(admin, email=admin.staff.email.upper())
 
-    assert (response.status_code, response.json()["code"]) == (409, "email_taken")
+    assert get_error(response) == (409, "email_taken")
 
 
 async def test_edit_cannot_take_an_email(admin, attendant):
     response = await patch_staff(admin, attendant.staff, email=admin.staff.email)
 
-    assert (response.status_code, response.json()["code"]) == (409, "email_taken")
+    assert get_error(response) == (409, "email_taken")
 
 
 @pytest.mark.parametrize("password", ["a" * 9, "é" * 37], ids=["9 characters", "74 bytes"])
@@ -71,7 +72,7 @@ async def test_disabling_or_resetting_revokes_sessions(admin, attendant, fields,
 
     response = await attendant.get("/me")
 
-    assert (response.status_code, response.json()["code"]) == (401, expected_code)
+    assert get_error(response) == (401, expected_code)
 
 
 @pytest.mark.parametrize("fields", [{"active": False}, {"password": NEW_PASSWORD}])
@@ -93,4 +94,4 @@ async def test_enabling_an_account_does_not_restore_its_sessions(admin, attendan
 async def test_unknown_staff_member_is_404(admin):
     response = await admin.patch(f"/staff/{uuid4()}", json={})
 
-    assert (response.status_code, response.json()["code"]) == (404, "staff_not_found")
+    assert get_error(response) == (404, "staff_not_found")

@@ -3,6 +3,7 @@ import asyncio
 import pytest
 
 from tests.staff.api_calls import patch_staff, post_staff
+from tests.support.clients import get_error
 
 
 @pytest.mark.parametrize("role", ["admin", "superadmin"])
@@ -46,7 +47,7 @@ async def test_last_active_superadmin_cannot_be_removed(superadmin, factory, fie
 
     response = await patch_staff(superadmin, superadmin.staff, **fields)
 
-    assert (response.status_code, response.json()["code"]) == (409, "last_superadmin")
+    assert get_error(response) == (409, "last_superadmin")
     assert (await superadmin.get("/me")).json()["role"] == "superadmin"
 
 

@@ -2,6 +2,7 @@ from datetime import UTC, datetime
 from uuid import uuid4
 
 from tests.factories import build_scan
+from tests.support.clients import get_error
 
 
 async def get_detail(user, student):
@@ -71,4 +72,4 @@ async def test_recent_scans_are_the_newest_twenty(admin, bus, student, card):
 async def test_unknown_student_is_404(admin):
     response = await admin.get(f"/students/{uuid4()}")
 
-    assert (response.status_code, response.json()["code"]) == (404, "student_not_found")
+    assert get_error(response) == (404, "student_not_found")

@@ -1,6 +1,7 @@
 from uuid import uuid4
 
 from tests.students.api_calls import patch_student, post_student
+from tests.support.clients import get_error
 
 
 async def test_created_student_is_active_on_their_bus(admin, bus):
@@ -20,7 +21,7 @@ async def test_edit_may_repeat_the_students_own_roster_number(admin, student):
 async def test_new_student_cannot_take_a_roster_number(admin, bus, student):
     response = await post_student(admin, bus, rosterRef=student.roster_ref)
 
-    assert (response.status_code, response.json()["code"]) == (409, "roster_ref_taken")
+    assert get_error(response) == (409, "roster_ref_taken")
 
 
 async def test_edit_cannot_take_a_roster_number(admin, factory, bus, student):
@@ -28,19 +29,19 @@ async def test_edit_cannot_take_a_roster_number(admin, factory, bus, student):
 
     response = await patch_student(admin, student, rosterRef=other_student.roster_ref)
 
-    assert (response.status_code, response.json()["code"]) == (409, "roster_ref_taken")
+    assert get_error(response) == (409, "roster_ref_taken")
 
 
 async def test_move_to_an_unknown_bus_is_404(admin, student):
     response = await patch_student(admin, student, busId=uuid4())
 
-    assert (response.status_code, response.json()["code"]) == (404, "bus_not_found")
+    assert get_error(response) == (404, "bus_not_found")
 
 
 async def test_student_cannot_join_an_inactive_bus(admin, factory):
     response = await post_student(admin, await factory.create_bus(active=False))
 
-    assert (response.status_code, response.json()["code"]) == (409, "bus_inactive")
+    assert get_error(response) == (409, "bus_inactive")
 
 
 async def test_student_cannot_be_reactivated_on_an_inactive_bus(admin, factory):
@@ -48,7 +49,7 @@ async def test_student_cannot_be_reactivated_on_an_inactive_bus(admin, factory):
 
     response = await patch_student(admin, student, active=True)
 
-    assert (response.status_code, response.json()["code"]) == (409, "bus_inactive")
+    assert get_error(response) == (409, "bus_inactive")
 
 
 async def test_deactivated_students_card_is_rejected(admin, bus, student, card):

@@ -2,6 +2,7 @@ import pytest
 
 from tests.factories import TODAY, TOMORROW, YESTERDAY
 from tests.students.api_calls import get_roster_sizes, patch_student, post_student
+from tests.support.clients import get_error
 
 
 async def test_roster_changes_leave_an_earlier_days_history(admin, factory, bus, other_bus):
@@ -69,7 +70,15 @@ async def test_move_cannot_be_backdated_over_a_day_with_scans(admin, bus, other_
 
     response = await patch_student(admin, student, busId=other_bus.id, startDate=YESTERDAY)
 
-    assert (response.status_code, response.json()["code"]) == (409, "start_date_changes_history")
+    assert get_error(response) == (409, "start_date_changes_history")
+
+
+async def test_new_student_cannot_be_backdated_over_a_day_with_scans(admin, bus, student):
+    await admin.post_scan(bus, student=student, serviceDate=YESTERDAY)
+
+    response = await post_student(admin, bus, startDate=YESTERDAY)
+
+    assert get_error(response) == (409, "start_date_changes_history")
 
 
 async def test_deactivation_cancels_a_scheduled_move(admin, other_bus, student):

@@ -22,29 +22,25 @@ async def list_assignments(
     staff_id: Annotated[UUID | None, Query(alias="staffId")] = None,
 ) -> StaffAssignmentList:
     """The current and future assignments of active staff."""
-    today = clock.get_today()
     assignments = await service.list_assignments(
-        session, today=today, bus_id=bus_id, staff_id=staff_id
+        session, today=clock.get_today(), bus_id=bus_id, staff_id=staff_id
     )
-    items = await service.describe_assignments(session, assignments, today=today)
-    return StaffAssignmentList(items=items)
+    return StaffAssignmentList(items=list(map(service.describe_assignment, assignments)))
 
 
 @router.post("", status_code=HTTPStatus.CREATED)
 async def create_assignment(
     body: AssignmentCreate,
     session: SessionDep,
-    clock: ClockDep,
     publisher: PublisherDep,
     background_tasks: BackgroundTasks,
 ) -> StaffAssignment:
     """On the dates that it covers, the new assignment overrides the staff member's older ones."""
     assignment = await service.create_assignment(session, body=body)
-    [item] = await service.describe_assignments(session, [assignment], today=clock.get_today())
     await session.commit()
     background_tasks.add_task(publisher.reauthorize_sockets, body.staff_id)
     background_tasks.add_task(publisher.emit_cache_invalidated)
-    return item
+    return service.describe_assignment(assignment)
 
 
 @router.delete("/{id}", status_code=HTTPStatus.NO_CONTENT)

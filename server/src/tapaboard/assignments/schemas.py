@@ -1,8 +1,6 @@
 from datetime import date
 from uuid import UUID
 
-from pydantic import Field
-
 from tapaboard.fields import BoundedDate
 from tapaboard.schemas import ApiModel, ItemList
 
@@ -15,9 +13,6 @@ class StaffAssignment(ApiModel):
     staff_name: str
     start_date: date
     end_date: date | None
-    is_effective_today: bool = Field(
-        description="False before the start date, and while a newer assignment overrides this one."
-    )
 
 
 class StaffAssignmentList(ItemList[StaffAssignment]):

@@ -11,27 +11,31 @@ from tapaboard.buses.queries import check_bus_active, load_bus
 from tapaboard.error_codes import ErrorCode
 from tapaboard.errors import ApiError
 from tapaboard.models import Assignment, Staff
+from tapaboard.roster_lock import lock_roster
 from tapaboard.staff.service import load_staff
-from tapaboard.students.roster_lock import lock_roster
 
 # A disabled account keeps its assignments, and they apply again once it is enabled.
-_SELECT_OPEN_ASSIGNMENTS = (
+_SELECT_ASSIGNMENTS = (
     select(Assignment)
     .join(Assignment.staff)
     .options(contains_eager(Assignment.staff))
-    .where(Assignment.ended_at.is_(None), Staff.active)
+    .where(Staff.active)
     .order_by(Assignment.created_at)
 )
 
 
 async def list_effective_assignments(
-    session: AsyncSession, *, service_date: date
+    session: AsyncSession, *, service_date: date, today: date
 ) -> list[Assignment]:
     """Return each staff member's newest assignment that covers `service_date`."""
     assignments = await session.scalars(
-        _SELECT_OPEN_ASSIGNMENTS.where(Assignment.covers_date(service_date))
+        _SELECT_ASSIGNMENTS.where(Assignment.covers_date(service_date))
     )
-    newest_by_staff_id = {assignment.staff_id: assignment for assignment in assignments}
+    newest_by_staff_id = {
+        assignment.staff_id: assignment
+        for assignment in assignments
+        if assignment.applies_on_date(service_date, today=today)
+    }
     return list(newest_by_staff_id.values())
 
 
@@ -39,8 +43,8 @@ async def list_assignments(
     session: AsyncSession, *, today: date, bus_id: UUID | None = None, staff_id: UUID | None = None
 ) -> list[Assignment]:
     """Return the current and future assignments, oldest first."""
-    statement = _SELECT_OPEN_ASSIGNMENTS.options(joinedload(Assignment.bus)).where(
-        Assignment.ends_on_or_after(today)
+    statement = _SELECT_ASSIGNMENTS.options(joinedload(Assignment.bus)).where(
+        Assignment.ended_at.is_(None), Assignment.ends_on_or_after(today)
     )
     if bus_id is not None:
         statement = statement.where(Assignment.bus_id == bus_id)
@@ -49,23 +53,16 @@ async def list_assignments(
     return list(await session.scalars(statement))
 
 
-async def describe_assignments(
-    session: AsyncSession, assignments: list[Assignment], *, today: date
-) -> list[StaffAssignment]:
-    effective_assignments = set(await list_effective_assignments(session, service_date=today))
-    return [
-        StaffAssignment(
-            id=assignment.id,
-            bus_id=assignment.bus_id,
-            bus_number=assignment.bus.number,
-            staff_id=assignment.staff_id,
-            staff_name=assignment.staff.display_name,
-            start_date=assignment.start_date,
-            end_date=assignment.end_date,
-            is_effective_today=assignment in effective_assignments,
-        )
-        for assignment in assignments
-    ]
+def describe_assignment(assignment: Assignment) -> StaffAssignment:
+    return StaffAssignment(
+        id=assignment.id,
+        bus_id=assignment.bus_id,
+        bus_number=assignment.bus.number,
+        staff_id=assignment.staff_id,
+        staff_name=assignment.staff.display_name,
+        start_date=assignment.start_date,
+        end_date=assignment.end_date,
+    )
 
 
 async def create_assignment(session: AsyncSession, *, body: AssignmentCreate) -> Assignment:

@@ -34,6 +34,10 @@ class Counts(ApiModel):
     counted_at: datetime
 
 
+def list_trip_keys(bus_ids: Iterable[UUID], service_date: date) -> list[TripKey]:
+    return [TripKey(bus_id, service_date, trip) for bus_id in bus_ids for trip in Trip]
+
+
 async def count_trips(
     executor: Executor, *, clock: SchoolClock, keys: Sequence[TripKey]
 ) -> list[Counts]:
@@ -46,7 +50,7 @@ async def count_school_trips(
     executor: Executor, *, clock: SchoolClock, all_bus_ids: Sequence[UUID], service_date: date
 ) -> list[Counts]:
     """Return the counts of both trips of every bus, in the order of `all_bus_ids`."""
-    keys = [TripKey(bus_id, service_date, trip) for bus_id in all_bus_ids for trip in Trip]
+    keys = list_trip_keys(all_bus_ids, service_date)
     parameters = {"all_bus_ids": all_bus_ids, "service_date": service_date}
     rows = await executor.execute(
         SELECT_SCHOOL_COUNTS, parameters | {"trips": [key._asdict() for key in keys]}

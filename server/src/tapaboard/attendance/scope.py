@@ -8,18 +8,13 @@ from uuid import UUID
 
 from fastapi import Depends, Query
 
-from tapaboard.auth.bus_access import (
-    BusAccess,
-    BusNotAssignedError,
-    BusNotFoundError,
-    load_bus_access,
-)
+from tapaboard.auth.bus_access import BusAccess, BusNotAssignedError, load_bus_access
 from tapaboard.auth.dependencies import CallerDep
+from tapaboard.buses.queries import load_bus
 from tapaboard.dependencies import ClockDep, SessionDep
 from tapaboard.error_codes import ErrorCode
 from tapaboard.errors import ApiError
 from tapaboard.fields import BoundedDate
-from tapaboard.models import Bus
 
 MAX_RANGE_DAYS = 92
 
@@ -70,8 +65,8 @@ async def load_bus_scope(
     clock: ClockDep,
     bus_id: Annotated[UUID | None, Query(alias="busId")] = None,
 ) -> BusScope:
-    if caller.is_admin and bus_id is not None and await session.get(Bus, bus_id) is None:
-        raise BusNotFoundError(bus_id)
+    if caller.is_admin and bus_id is not None:
+        await load_bus(session, bus_id)  # Raises 404 for an unknown id.
     return BusScope(await load_bus_access(session, caller=caller, today=clock.get_today()), bus_id)
 
 

@@ -47,12 +47,10 @@ class BusAccess:
         )
 
     def _list_assigned_bus_ids(self, service_date: date) -> list[UUID]:
-        # Ending an assignment takes effect today and leaves earlier dates as they were.
         return [
             assignment.bus_id
             for assignment in self.assignments_newest_first
-            if assignment.includes_date(service_date)
-            and (assignment.ended_at is None or service_date < self.today)
+            if assignment.applies_on_date(service_date, today=self.today)
         ]
 
 

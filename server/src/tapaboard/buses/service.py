@@ -10,7 +10,7 @@ from tapaboard.buses.schemas import BusCreate, BusUpdate
 from tapaboard.error_codes import ErrorCode
 from tapaboard.errors import ApiError
 from tapaboard.models import Bus, BusMembership
-from tapaboard.students.roster_lock import lock_roster
+from tapaboard.roster_lock import lock_roster
 
 
 async def create_bus(session: AsyncSession, *, body: BusCreate) -> Bus:

@@ -9,7 +9,13 @@ from sqlalchemy import func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from tapaboard.assignments.service import list_effective_assignments
-from tapaboard.attendance.counts import Counts, TripKey, count_school_trips, count_trips
+from tapaboard.attendance.counts import (
+    Counts,
+    TripKey,
+    count_school_trips,
+    count_trips,
+    list_trip_keys,
+)
 from tapaboard.buses.queries import list_buses
 from tapaboard.buses.schemas import BusAttendant, BusTripStatus
 from tapaboard.clock import SchoolClock
@@ -32,8 +38,9 @@ async def list_trip_statuses(
     counts = await count_school_trips(
         session, clock=clock, all_bus_ids=list(buses), service_date=service_date
     )
-    previous_statuses = await _build_statuses(session, previous_counts, buses)
-    statuses = await _build_statuses(session, counts, buses)
+    today = clock.get_today()
+    previous_statuses = await _build_statuses(session, previous_counts, buses=buses, today=today)
+    statuses = await _build_statuses(session, counts, buses=buses, today=today)
     listed_statuses = [
         *(status for status in previous_statuses if status.counts.on_bus_count),
         *(status for status in statuses if status.bus.active or status.counts.on_bus_count),
@@ -53,20 +60,22 @@ async def _list_unfinished_trips(
         .where(Scan.bus_id.in_(bus_ids), Scan.service_date == service_date, Scan.is_effective())
         .group_by(Scan.bus_id, Scan.trip, Scan.student_id)
         .having(last_board_at == func.max(Scan.occurred_at))
-        .order_by(Scan.bus_id, Scan.trip)
     )
-    return [TripKey(bus_id, service_date, trip) for bus_id, trip in rows]
+    unfinished_keys = {TripKey(bus_id, service_date, trip) for bus_id, trip in rows}
+    return [key for key in list_trip_keys(bus_ids, service_date) if key in unfinished_keys]
 
 
 async def _build_statuses(
-    session: AsyncSession, trip_counts: Sequence[Counts], buses: Mapping[UUID, Bus]
+    session: AsyncSession, trip_counts: Sequence[Counts], *, buses: Mapping[UUID, Bus], today: date
 ) -> list[BusTripStatus]:
     """All `trip_counts` have one service date."""
     if not trip_counts:
         return []
-    service_date = trip_counts[0].service_date
+    assignments = await list_effective_assignments(
+        session, service_date=trip_counts[0].service_date, today=today
+    )
     attendants: dict[UUID, list[BusAttendant]] = defaultdict(list)
-    for assignment in await list_effective_assignments(session, service_date=service_date):
+    for assignment in assignments:
         attendants[assignment.bus_id].append(BusAttendant.model_validate(assignment.staff))
     return [
         BusTripStatus(

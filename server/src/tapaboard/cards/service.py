@@ -13,7 +13,7 @@ from tapaboard.cards.schemas import Card, CardCreate, CardLinkCreate, CardStatus
 from tapaboard.cards.uid import InvalidUidError, UidDefect, normalize_uid
 from tapaboard.error_codes import ErrorCode
 from tapaboard.errors import ApiError
-from tapaboard.students.roster_lock import lock_roster
+from tapaboard.roster_lock import lock_roster
 from tapaboard.students.service import load_student
 
 

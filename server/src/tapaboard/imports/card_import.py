@@ -7,6 +7,7 @@ from uuid import UUID, uuid4
 from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from tapaboard.bulk_insert import insert_rows
 from tapaboard.cards.queries import IS_LINK_OPEN
 from tapaboard.cards.service import validate_uid
 from tapaboard.cards.uid import normalize_uid
@@ -18,8 +19,7 @@ from tapaboard.imports.schemas import CardImportOptions, CardImportResult
 from tapaboard.imports.stored_students import load_students_by_ref
 from tapaboard.imports.uid_formats import UidFormat, convert_uid, detect_uid_format
 from tapaboard.models import Card, CardLink
-from tapaboard.students.bulk_insert import insert_rows
-from tapaboard.students.roster_lock import lock_roster
+from tapaboard.roster_lock import lock_roster
 
 
 async def import_cards(

@@ -7,6 +7,7 @@ from datetime import date
 from sqlalchemy import update
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from tapaboard.bulk_insert import insert_rows
 from tapaboard.buses.queries import list_buses
 from tapaboard.imports.csv_reader import CsvRow
 from tapaboard.imports.schemas import (
@@ -19,14 +20,13 @@ from tapaboard.imports.stored_students import StoredStudent, load_students_by_re
 from tapaboard.imports.student_plan import StudentImportPlan
 from tapaboard.json_table import build_json_table
 from tapaboard.models import Bus, Student
-from tapaboard.students.bulk_insert import insert_rows
+from tapaboard.roster_lock import lock_roster
 from tapaboard.students.memberships import (
     Enrollment,
     RosterChanges,
     check_history_preserved,
     save_roster_changes,
 )
-from tapaboard.students.roster_lock import lock_roster
 
 _updates = build_json_table(
     "updates", Student.id, Student.full_name, Student.bus_id, Student.active

@@ -1,4 +1,4 @@
-from datetime import datetime
+from datetime import date, datetime
 from uuid import UUID
 
 from sqlalchemy import CheckConstraint, ForeignKey
@@ -38,3 +38,7 @@ class Assignment(DateRangeMixin, Base):
 
     bus: Mapped[Bus] = relationship(lazy="raise")
     staff: Mapped[Staff] = relationship(lazy="raise")
+
+    def applies_on_date(self, service_date: date, *, today: date) -> bool:
+        """Ending an assignment takes effect today and leaves earlier dates as they were."""
+        return self.includes_date(service_date) and (self.ended_at is None or service_date < today)

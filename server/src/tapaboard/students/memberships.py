@@ -10,10 +10,10 @@ from uuid import UUID, uuid4
 from sqlalchemy import ColumnElement, and_, delete, exists, select, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from tapaboard.bulk_insert import insert_rows
 from tapaboard.error_codes import ErrorCode
 from tapaboard.errors import ApiError
 from tapaboard.models import BusMembership, InactivePeriod, Scan
-from tapaboard.students.bulk_insert import insert_rows
 
 
 class Enrollment(NamedTuple):
@@ -48,15 +48,15 @@ class RosterChanges:
 async def check_history_preserved(
     session: AsyncSession, changes: RosterChanges, *, start_date: date, today: date
 ) -> None:
-    """Refuse to backdate a move or reactivation over a day on which an affected bus has scans."""
-    transfers = changes.moved | changes.reactivated
-    if not transfers or start_date >= today:
+    """Refuse to backdate a membership over a day on which an affected bus has scans."""
+    joining = changes.added | changes.moved | changes.reactivated
+    if not joining or start_date >= today:
         return
     previous_bus_ids = await session.scalars(
-        select(BusMembership.bus_id).where(_match_memberships(transfers, from_date=start_date))
+        select(BusMembership.bus_id).where(_match_memberships(joining, from_date=start_date))
     )
     has_history = exists().where(
-        Scan.bus_id.in_({*previous_bus_ids, *transfers.values()}),
+        Scan.bus_id.in_({*previous_bus_ids, *joining.values()}),
         Scan.service_date >= start_date,
         Scan.service_date < today,
     )

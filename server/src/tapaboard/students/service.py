@@ -9,13 +9,13 @@ from tapaboard.buses.queries import check_bus_active, load_bus
 from tapaboard.error_codes import ErrorCode
 from tapaboard.errors import ApiError
 from tapaboard.models import Student
+from tapaboard.roster_lock import lock_roster
 from tapaboard.students.memberships import (
     Enrollment,
     RosterChanges,
     check_history_preserved,
     save_roster_changes,
 )
-from tapaboard.students.roster_lock import lock_roster
 from tapaboard.students.schemas import StudentCreate, StudentUpdate
 
 
@@ -36,9 +36,9 @@ async def create_student(session: AsyncSession, *, body: StudentCreate, today: d
     student = Student(**body.model_dump(by_alias=False, exclude={"start_date"}))
     session.add(student)
     await session.flush()
-    changes = RosterChanges()
-    changes.add_change(student.id, old=None, new=enrollment)
-    await save_roster_changes(session, changes, start_date=body.start_date or today, today=today)
+    await _save_enrollment(
+        session, student.id, old=None, new=enrollment, start_date=body.start_date, today=today
+    )
     return student
 
 
@@ -55,15 +55,30 @@ async def update_student(
     )
     await _check_enrollment(session, enrollment)
 
-    changes = RosterChanges()
-    changes.add_change(student_id, old=Enrollment(student.bus_id, student.active), new=enrollment)
-    start_date = body.start_date or today
-    await check_history_preserved(session, changes, start_date=start_date, today=today)
-    await save_roster_changes(session, changes, start_date=start_date, today=today)
+    old = Enrollment(student.bus_id, student.active)
+    await _save_enrollment(
+        session, student_id, old=old, new=enrollment, start_date=body.start_date, today=today
+    )
     columns = body.model_dump(by_alias=False, exclude_none=True, exclude={"start_date"})
     for name, value in columns.items():
         setattr(student, name, value)
     return student
+
+
+async def _save_enrollment(
+    session: AsyncSession,
+    student_id: UUID,
+    *,
+    old: Enrollment | None,
+    new: Enrollment,
+    start_date: date | None,
+    today: date,
+) -> None:
+    changes = RosterChanges()
+    changes.add_change(student_id, old=old, new=new)
+    start_date = start_date or today
+    await check_history_preserved(session, changes, start_date=start_date, today=today)
+    await save_roster_changes(session, changes, start_date=start_date, today=today)
 
 
 async def _check_roster_ref_available(session: AsyncSession, roster_ref: str) -> None:
