@@ -6,6 +6,7 @@ import { signOut } from '../../src/redux/thunks/session-thunks';
 import { startHeadlessApp } from '../support/headless-app';
 import { AMARA, MATEO } from '../support/students';
 import { advanceTime } from '../support/test-clock';
+import { createPhone } from '../support/test-phone';
 import { SCAN_ROUTES } from '../support/test-server';
 
 const DAY_MS = 24 * 60 * 60_000;
@@ -70,11 +71,9 @@ test.each([
   ['a sign-out', session => session.app.runAction(signOut())],
   ['a 401', session => scanWithRevokedToken(session, AMARA.cardUid)],
 ])('%s deletes the picked and shared files', async (_cause, endSession) => {
-  const session = await startHeadlessApp();
-  const deleteFiles = jest.spyOn(
-    session.phone.services,
-    'deleteTemporaryFiles',
-  );
+  const phone = createPhone();
+  const deleteFiles = jest.spyOn(phone.services, 'deleteTemporaryFiles');
+  const session = await startHeadlessApp(phone);
 
   await endSession(session);
 
@@ -82,10 +81,11 @@ test.each([
 });
 
 test('a failed file deletion at sign-out is logged', async () => {
-  const { app, phone } = await startHeadlessApp();
+  const phone = createPhone();
   jest
     .spyOn(phone.services, 'deleteTemporaryFiles')
     .mockRejectedValue(new Error('EIO'));
+  const { app } = await startHeadlessApp(phone);
 
   await app.runAction(signOut());
 
