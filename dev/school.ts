@@ -61,6 +61,9 @@ export function getLinkedStudent(fullName: string): LinkedStudent {
   );
 }
 
+export const LONG_NAME_STUDENT = getLinkedStudent(
+  'Maximiliana Alexandra Wolfeschlegel-Featherstonehaugh Ortega',
+);
 export const OTHER_BUS_STUDENT = getLinkedStudent('Hana Kobayashi');
 
 export const CARD_UIDS = {

@@ -9,8 +9,7 @@ const POLLING_INTERVAL_MS = 15_000;
 
 async function openBuses(phone) {
   await phone.signIn('unassignedAdmin');
-  await phone.openTab('More');
-  await phone.pressButton(/^Buses/);
+  await phone.openMoreEntry('Buses');
 }
 
 function getScanResult(phone) {
@@ -30,7 +29,7 @@ test('a substitute assigned for today scans without signing in again', async ({
   await phone.pressButton('Assign');
   await phone.getTab('Substitute').click();
   await phone.pressButton(/^Attendant:/);
-  await phone.page.getByRole('radio', { name: /Jamie Novak/ }).click();
+  await phone.selectOption(/Jamie Novak/);
   await phone.pressButton('Assign');
   await expect(phone.getText('Substitute today')).toBeVisible();
 

@@ -3,13 +3,8 @@ import type { Phone } from './support/phone';
 /** The signature that starts every .xlsx file, followed by binary data. */
 export const WORKBOOK_BYTES = Buffer.from('504b0304140006000800', 'hex');
 
-export async function openMoreEntry(phone: Phone, title: string) {
-  await phone.openTab('More');
-  await phone.pressButton(new RegExp(`^${title}`));
-}
-
 export async function openStudent(phone: Phone, fullName: string) {
-  await openMoreEntry(phone, 'Cards & Students');
+  await phone.openMoreEntry('Cards & Students');
   await phone.getField('Name or roster number').fill(fullName);
   await phone.pressButton(new RegExp(fullName));
 }
@@ -21,13 +16,9 @@ export async function returnToScan(phone: Phone) {
   await phone.openTab('Scan');
 }
 
-export async function selectOption(phone: Phone, name: string | RegExp) {
-  await phone.page.getByRole('radio', { name }).click();
-}
-
 export async function openImport(phone: Phone, kind: 'Cards' | 'Students') {
   await phone.signIn('superadmin');
-  await openMoreEntry(phone, 'CSV Import');
+  await phone.openMoreEntry('CSV Import');
   await phone.getTab(kind).click();
 }
 

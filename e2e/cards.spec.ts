@@ -1,5 +1,5 @@
 import { CARD_UIDS } from '../dev/school';
-import { openMoreEntry, openStudent, returnToScan } from './card-helpers';
+import { openStudent, returnToScan } from './card-helpers';
 import { AMARA, getResultCard, skipCooldown } from './scan-helpers';
 import { expect, test } from './support/fixtures';
 import type { Phone } from './support/phone';
@@ -100,7 +100,7 @@ test('a registered card is stored unlinked, with its label', async ({
   api,
 }) => {
   await phone.signIn('superadmin');
-  await openMoreEntry(phone, 'Register Card');
+  await phone.openMoreEntry('Register Card');
   await phone.tapCard(CARD_UIDS.unknown);
   await phone.getField('Label (optional)').fill('Blue 0143');
   await phone.pressButton('Save');

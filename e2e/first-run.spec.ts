@@ -1,3 +1,4 @@
+import { getResultCard } from './scan-helpers';
 import { expect, test } from './support/fixtures';
 
 const SUPERADMIN = { email: 'head@example.org', password: 'first account 1' };
@@ -13,9 +14,9 @@ async function saveForm(phone, valuesByLabel) {
   await phone.pressButton('Save');
 }
 
-async function selectOption(phone, fieldName, optionName) {
+async function setSelectField(phone, fieldName, optionName) {
   await phone.pressButton(fieldName);
-  await phone.page.getByRole('radio', { name: optionName }).click();
+  await phone.selectOption(optionName);
 }
 
 test('a school goes from an empty database to a green scan', async ({
@@ -38,7 +39,7 @@ test('a school goes from an empty database to a green scan', async ({
 
   await test.step('add a student', async () => {
     await phone.pressButton(/^Add students/);
-    await selectOption(phone, /^Bus:/, /Bus 5/);
+    await setSelectField(phone, /^Bus:/, /Bus 5/);
     await saveForm(phone, { 'Full name': 'Ada Park', 'Roster number': 'R-1' });
     await expect(phone.getButton('Link card')).toBeVisible();
     await phone.pressButton('Back');
@@ -75,8 +76,8 @@ test('a school goes from an empty database to a green scan', async ({
 
   await test.step('assign the bus', async () => {
     await phone.pressButton(/^Assign a bus/);
-    await selectOption(phone, /^Attendant:/, /Ines Duarte/);
-    await selectOption(phone, /^Bus:/, /Bus 5/);
+    await setSelectField(phone, /^Attendant:/, /Ines Duarte/);
+    await setSelectField(phone, /^Bus:/, /Bus 5/);
     await phone.pressButton('Assign');
     await expect(phone.getButton('Choose a bus')).toBeVisible();
     await expect(phone.getText('Set up your school')).toBeHidden();
@@ -87,9 +88,7 @@ test('a school goes from an empty database to a green scan', async ({
   await attendantPhone.openTab('Scan');
   await attendantPhone.tapCard(CARD_UID);
 
-  const result = attendantPhone.page.getByRole('region', {
-    name: 'Scan result',
-  });
+  const result = getResultCard(attendantPhone);
   await expect(result).toContainText('Boarded');
   await expect(result).toContainText('Ada Park');
 });

@@ -6,8 +6,7 @@ const NEW_PASSWORD = 'a-new-password';
 
 async function openSettings(phone: Phone, login: Login) {
   await phone.signIn(login);
-  await phone.openTab('More');
-  await phone.pressButton('Settings');
+  await phone.openMoreEntry('Settings');
 }
 
 async function submitPasswordChange(phone: Phone, currentPassword: string) {

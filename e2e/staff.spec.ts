@@ -3,8 +3,7 @@ import { expect, test } from './support/fixtures';
 
 async function openAccount(phone, displayName, login = 'admin') {
   await phone.signIn(login);
-  await phone.openTab('More');
-  await phone.pressButton(/^Staff/);
+  await phone.openMoreEntry('Staff');
   await phone.pressButton(new RegExp(displayName));
 }
 
@@ -68,7 +67,7 @@ test('demoting an admin closes the admin screen on their phone', async ({
   await openAccount(phone, 'Ruth Adler', 'superadmin');
   await phone.pressButton('Edit account');
   await phone.pressButton('Role: Admin');
-  await phone.page.getByRole('radio', { name: /^Attendant/ }).click();
+  await phone.selectOption(/^Attendant/);
   await phone.pressButton('Save');
 
   await expect(adminPhone.getButton(/^Settings/)).toBeVisible();

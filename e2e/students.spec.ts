@@ -1,16 +1,16 @@
-import { openMoreEntry, openStudent, selectOption } from './card-helpers';
+import { openStudent } from './card-helpers';
 import { AMARA } from './scan-helpers';
 import { expect, test } from './support/fixtures';
 
 test.beforeEach(({ phone }) => phone.signIn('admin'));
 
 test('an added student is ready for a card', async ({ phone }) => {
-  await openMoreEntry(phone, 'Cards & Students');
+  await phone.openMoreEntry('Cards & Students');
   await phone.pressButton('Add student');
   await phone.getField('Full name').fill('Zoë Abara');
   await phone.getField('Roster number').fill(' R-9001 ');
   await phone.pressButton(/^Bus:/);
-  await selectOption(phone, /Bus 7/);
+  await phone.selectOption(/Bus 7/);
   await phone.pressButton('Save');
 
   await expect(phone.getText('R-9001 · Bus 7, Old Town')).toBeVisible();
@@ -21,7 +21,7 @@ test('a student moves to another bus', async ({ phone }) => {
   await openStudent(phone, AMARA.fullName);
   await phone.pressButton('Edit student');
   await phone.pressButton(/^Bus:/);
-  await selectOption(phone, /Bus 4/);
+  await phone.selectOption(/Bus 4/);
   await phone.pressButton('Save');
 
   await expect(phone.getText('R-1015 · Bus 4, Hillcrest')).toBeVisible();
@@ -38,7 +38,7 @@ test('a deactivated student can be found and reactivated', async ({
   await expect(phone.getText('Not on any roster')).toBeVisible();
 
   await phone.pressButton('Back');
-  await selectOption(phone, 'Inactive');
+  await phone.selectOption('Inactive');
   await phone.pressButton(/Amara Okafor.*Inactive/);
   await phone.pressButton('Reactivate');
   await phone.pressButton('Reactivate student');

@@ -3,6 +3,7 @@ import {
   getLinkedStudent,
   getLogin,
   listLinkedStudents,
+  LONG_NAME_STUDENT,
 } from '../../dev/school';
 import type { Phone } from '../support/phone';
 import { getServiceDate } from '../support/school-time';
@@ -57,9 +58,6 @@ test('sign-in with a waiting scan', async ({
 });
 
 test('history and raw scans', async ({ phone, api, captureScreen }) => {
-  const longNameStudent = listLinkedStudents().find(
-    ({ fullName }) => fullName.length === 60,
-  );
   await api.recordScans(
     listLinkedStudents()
       .slice(12, 34)
@@ -67,7 +65,7 @@ test('history and raw scans', async ({ phone, api, captureScreen }) => {
   );
   const { scans } = await api.recordScans([
     { cardUid: getLinkedStudent('Chloé Dubois').cardUid },
-    { cardUid: longNameStudent?.cardUid },
+    { cardUid: LONG_NAME_STUDENT.cardUid },
     { cardUid: CARD_UIDS.unknown },
     { cardUid: getLinkedStudent('Ben Whitaker').cardUid, action: 'drop' },
   ]);

@@ -1,8 +1,7 @@
-import { getLinkedStudent, listLinkedStudents } from '../../dev/school';
+import { getLinkedStudent, LONG_NAME_STUDENT } from '../../dev/school';
 import { openImport, pickImportFile, WORKBOOK_BYTES } from '../card-helpers';
 import { expect, test } from './fixtures';
 
-const LONG_NAME_STUDENT = listLinkedStudents()[8];
 const CARD_FILE = [
   'uid,label,student_ref',
   '04G7112B,,',

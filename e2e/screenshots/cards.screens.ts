@@ -1,27 +1,27 @@
 import {
   CARD_UIDS,
   getLinkedStudent,
-  listLinkedStudents,
+  LONG_NAME_STUDENT,
 } from '../../dev/school';
-import { openMoreEntry, openStudent, selectOption } from '../card-helpers';
+import { openStudent } from '../card-helpers';
 import { expect, test } from './fixtures';
 
 const AMARA = getLinkedStudent('Amara Okafor');
-const LONG_NAME = listLinkedStudents()[8].fullName;
+const LONG_NAME = LONG_NAME_STUDENT.fullName;
 
 test.beforeEach(({ phone }) => phone.signIn('superadmin'));
 
 test('student list', async ({ phone, captureScreen }) => {
-  await openMoreEntry(phone, 'Cards & Students');
+  await phone.openMoreEntry('Cards & Students');
   await expect(phone.getText('All 167')).toBeVisible();
   await captureScreen('students');
-  await selectOption(phone, /No card/);
+  await phone.selectOption(/No card/);
   await captureScreen('students-no-card');
-  await selectOption(phone, 'Inactive');
+  await phone.selectOption('Inactive');
   await expect(phone.getText('No inactive students')).toBeVisible();
   await captureScreen('students-no-inactive');
 
-  await selectOption(phone, /All/);
+  await phone.selectOption(/All/);
   await phone.getField('Name or roster number').fill('qqqq');
   await expect(phone.getText('No student matches')).toBeVisible();
   await captureScreen('students-no-match');
@@ -60,7 +60,7 @@ test('long name', async ({ phone, captureScreen }) => {
   await captureScreen('student-long-name');
   await phone.pressButton('Unlink');
   await captureScreen('card-unlink');
-  await phone.pressButton('Cancel');
+  await phone.pressButton('Keep card');
   await phone.pressButton('Replace lost card');
   await captureScreen('card-replace');
   await phone.tapCard(CARD_UIDS.unlinked);
@@ -69,16 +69,16 @@ test('long name', async ({ phone, captureScreen }) => {
   await phone.pressButton('Cancel');
   await phone.pressButton('I have no spare card');
   await captureScreen('card-retire');
-  await phone.pressButton('Cancel');
+  await phone.pressButton('Keep card');
   await phone.pressButton('Back');
   await phone.pressButton('Edit student');
   await phone.pressButton(/^Bus:/);
-  await selectOption(phone, /Bus 7/);
+  await phone.selectOption(/Bus 7/);
   await captureScreen('student-form-move');
 });
 
 test('new student', async ({ phone, captureScreen }) => {
-  await openMoreEntry(phone, 'Cards & Students');
+  await phone.openMoreEntry('Cards & Students');
   await phone.pressButton('Add student');
   await captureScreen('student-form');
   await phone.pressButton('Save');
@@ -104,7 +104,7 @@ test('link', async ({ phone, captureScreen }) => {
 });
 
 test('register', async ({ phone, captureScreen }) => {
-  await openMoreEntry(phone, 'Register Card');
+  await phone.openMoreEntry('Register Card');
   await captureScreen('register');
   for (const number of ['0141', '0142']) {
     await phone.tapCard(`04E5772B${number}80`);

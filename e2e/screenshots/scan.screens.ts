@@ -1,6 +1,7 @@
 import {
   CARD_UIDS,
   listLinkedStudents,
+  LONG_NAME_STUDENT,
   OTHER_BUS_STUDENT,
 } from '../../dev/school';
 import {
@@ -14,9 +15,6 @@ import {
 import { expect, test } from './fixtures';
 
 const STUDENTS = listLinkedStudents();
-const LONG_NAME_STUDENT = STUDENTS.find(
-  ({ fullName }) => fullName.length >= 60,
-);
 
 test.beforeEach(async ({ api }) => {
   await api.recordScans(

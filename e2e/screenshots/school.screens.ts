@@ -87,8 +87,7 @@ schoolTest('buses', async ({ phone, api, captureWithText }) => {
   const { fullName } = listLinkedStudents('4')[0];
   await phone.signIn('admin');
   await captureWithText('dashboard-attention', fullName);
-  await phone.openTab('More');
-  await phone.pressButton(/^Buses/);
+  await phone.openMoreEntry('Buses');
   await captureWithText('buses', fullName);
   await phone.pressButton(/^Bus 4/);
   await captureWithText('bus-attention', /^Since/);
@@ -106,21 +105,19 @@ schoolTest('buses', async ({ phone, api, captureWithText }) => {
 
 schoolTest('assignment form', async ({ phone, captureWithText }) => {
   await phone.signIn('admin');
-  await phone.openTab('More');
-  await phone.pressButton(/^Buses/);
+  await phone.openMoreEntry('Buses');
   await phone.pressButton(/^Bus 4/);
   await phone.pressButton('Assign');
   await phone.getTab('Substitute').click();
   await phone.pressButton(/^Attendant:/);
   await captureWithText('assignment-picker', 'Jamie Novak');
-  await phone.page.getByRole('radio', { name: /Leo Marsh/ }).click();
+  await phone.selectOption(/Leo Marsh/);
   await captureWithText('assignment-form', /^This moves/);
 });
 
 schoolTest('staff', async ({ phone, captureWithText }) => {
   await phone.signIn('superadmin');
-  await phone.openTab('More');
-  await phone.pressButton(/^Staff/);
+  await phone.openMoreEntry('Staff');
   await captureWithText('staff', 'Attendant · Bus 7');
   await phone.pressButton('Add account');
   await captureWithText('staff-form', 'New account');
@@ -147,8 +144,7 @@ schoolTest('long names', async ({ phone, api, captureWithText }) => {
   await createLongRecords(api);
   await phone.signIn('unassignedAdmin');
   await captureWithText('dashboard-attention-long', /and 2 more$/);
-  await phone.openTab('More');
-  await phone.pressButton(/^Buses/);
+  await phone.openMoreEntry('Buses');
   await captureWithText('buses-long', /and 2 more$/);
   await phone.getButton(/^Bus 3/).scrollIntoViewIfNeeded();
   await captureWithText('buses-inactive', 'Out of service');
@@ -178,8 +174,7 @@ schoolTest('long names', async ({ phone, api, captureWithText }) => {
 schoolTest('bus detail offline', async ({ phone, api, captureWithText }) => {
   await recordMorning(api);
   await phone.signIn('admin');
-  await phone.openTab('More');
-  await phone.pressButton(/^Buses/);
+  await phone.openMoreEntry('Buses');
   await expect(phone.getText('24 on bus')).toBeVisible();
   await phone.setAirplaneMode(true);
   await phone.pressButton(/^Bus 12/);
@@ -187,15 +182,14 @@ schoolTest('bus detail offline', async ({ phone, api, captureWithText }) => {
 });
 
 for (const [name, entry, path, loadedText] of [
-  ['buses', /^Buses/, '/buses/status*', 'Not started'],
-  ['staff', /^Staff/, '/staff', 'Dana Reyes'],
+  ['buses', 'Buses', '/buses/status*', 'Not started'],
+  ['staff', 'Staff', '/staff', 'Dana Reyes'],
 ]) {
   schoolTest(
     `${name} request states`,
     async ({ phone, server, captureWithText }) => {
       await phone.signIn('admin');
-      await phone.openTab('More');
-      await phone.pressButton(entry);
+      await phone.openMoreEntry(entry);
       await expect(phone.getText(loadedText)).toBeVisible();
       await phone.setAirplaneMode(true);
       await captureWithText(`${name}-offline`, /^Offline/);
@@ -204,14 +198,12 @@ for (const [name, entry, path, loadedText] of [
       // A handler that does nothing leaves the request pending.
       await phone.page.route(server.url + path, () => {});
       await phone.restartApp();
-      await phone.openTab('More');
-      await phone.pressButton(entry);
+      await phone.openMoreEntry(entry);
       await captureWithText(`${name}-loading`, entry);
 
       await phone.page.route(server.url + path, route => route.abort());
       await phone.restartApp();
-      await phone.openTab('More');
-      await phone.pressButton(entry);
+      await phone.openMoreEntry(entry);
       await captureWithText(`${name}-error`, 'Could not load this');
     },
   );
@@ -232,8 +224,7 @@ schoolTest.describe('first run', () => {
     runCli(['create-superadmin', ...options], password);
     await phone.signIn('superadmin');
     await captureWithText('setup', '0 of 6 done');
-    await phone.openTab('More');
-    await phone.pressButton(/^Buses/);
+    await phone.openMoreEntry('Buses');
     await captureWithText('buses-empty', 'No buses yet');
     await phone.pressButton('Add bus');
     await phone.getField('Bus number').fill('12');

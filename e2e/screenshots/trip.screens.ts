@@ -1,11 +1,12 @@
-import { listLinkedStudents, OTHER_BUS_STUDENT } from '../../dev/school';
+import {
+  listLinkedStudents,
+  LONG_NAME_STUDENT,
+  OTHER_BUS_STUDENT,
+} from '../../dev/school';
 import { AMARA, openScanScreen } from '../scan-helpers';
 import { expect, test } from './fixtures';
 
 const STUDENTS = listLinkedStudents();
-const LONG_NAME_STUDENT = STUDENTS.find(
-  ({ fullName }) => fullName.length >= 60,
-);
 
 function boardStudents(api, students) {
   return api.recordScans(students.map(({ cardUid }) => ({ cardUid })));

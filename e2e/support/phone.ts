@@ -84,6 +84,16 @@ export class Phone {
     await this.getTab(name).click();
   }
 
+  async openMoreEntry(title: string) {
+    await this.openTab('More');
+    await this.pressButton(new RegExp(`^${title}`));
+  }
+
+  /** Selects a filter chip, or an option of the open picker. */
+  async selectOption(name: string | RegExp) {
+    await this.page.getByRole('radio', { name }).click();
+  }
+
   /** Waits until the open screen reads cards, and then reports `uid` once. */
   async tapCard(uid: string) {
     await this.waitForReader();

@@ -14,7 +14,14 @@ interface MutationResult<Data> {
 }
 
 interface FormSubmitOptions<Values extends FieldValues, Data> {
-  sendValues(values: Values): Promise<MutationResult<Data>>;
+  /**
+   * An edit sends only `changedValues`, because an untouched field would revert
+   * another admin's change to it.
+   */
+  sendValues(
+    values: Values,
+    changedValues: Partial<Values>,
+  ): Promise<MutationResult<Data>>;
   /** The field beside which each code is shown. Other codes set `errorMessage`. */
   errorFields?: Partial<Record<ApiErrorCode, FieldPath<Values>>>;
   getSuccessMessage(data: Data): string;
@@ -37,7 +44,7 @@ export function useFormSubmit<Values extends FieldValues, Data>(
 ): FormSubmission {
   const navigation = useNavigation();
   const showToast = useToast();
-  const { isDirty, errors } = form.formState;
+  const { isDirty, dirtyFields, errors } = form.formState;
   const { discardSheet, allowRemoval } = useDiscardConfirmation(isDirty);
   const { navigateAfterSave = () => navigation.goBack() } = options;
 
@@ -55,8 +62,18 @@ export function useFormSubmit<Values extends FieldValues, Data>(
     }
   }
 
+  function pickChangedValues(values: Values): Partial<Values> {
+    const entries = Object.entries(dirtyFields)
+      .filter(([, isFieldDirty]) => isFieldDirty)
+      .map(([fieldName]) => [fieldName, values[fieldName]]);
+    return Object.fromEntries(entries);
+  }
+
   async function saveValues(values: Values): Promise<void> {
-    const { data, error = {} } = await options.sendValues(values);
+    const { data, error = {} } = await options.sendValues(
+      values,
+      pickChangedValues(values),
+    );
     if (data === undefined) {
       showError(error);
       return;

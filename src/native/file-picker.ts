@@ -18,8 +18,8 @@ const MAX_COPY_SIZE_BYTES = 16 * 1024 * 1024;
 async function pickDocument(): Promise<DocumentPickerResponse | null> {
   try {
     // Document providers report CSV files under many different MIME types.
-    const [document] = await pick({ type: types.allFiles });
-    return document;
+    const [selection] = await pick({ type: types.allFiles });
+    return selection;
   } catch (error) {
     if (
       isErrorWithCode(error) &&
@@ -55,15 +55,15 @@ async function createTemporaryCopy(uri: string): Promise<string> {
 
 export const filePicker: FilePicker = {
   async pickFile() {
-    const document = await pickDocument();
-    if (!document) {
+    const selection = await pickDocument();
+    if (!selection) {
       return null;
     }
-    const uri = shouldCopyDocument(document)
-      ? await createTemporaryCopy(document.uri)
-      : document.uri;
-    const name = document.name ?? LOCAL_FILE_NAME;
-    const sizeBytes = document.size ?? (await stat(uri)).size;
+    const uri = shouldCopyDocument(selection)
+      ? await createTemporaryCopy(selection.uri)
+      : selection.uri;
+    const name = selection.name ?? LOCAL_FILE_NAME;
+    const sizeBytes = selection.size ?? (await stat(uri)).size;
 
     return {
       name,

@@ -30,7 +30,8 @@ export function createTextRules(
         return requiredMessage ?? true;
       }
       return (
-        length <= maxLength || i18n.t('staff.rules.textTooLong', { maxLength })
+        length <= maxLength ||
+        i18n.t('common.fieldErrors.textTooLong', { maxLength })
       );
     },
   };
@@ -41,20 +42,21 @@ export const EMAIL_RULES: FieldRules = {
     const email = value.trim();
     const isValid =
       EMAIL_PATTERN.test(email) && email.length <= MAX_EMAIL_LENGTH;
-    return isValid || i18n.t('staff.rules.emailInvalid');
+    return isValid || i18n.t('common.fieldErrors.emailInvalid');
   },
 };
 
 export const NEW_PASSWORD_RULES: FieldRules = {
   validate(password) {
     if (countCharacters(password) < MIN_PASSWORD_LENGTH) {
-      return i18n.t('staff.rules.passwordTooShort', {
+      return i18n.t('common.fieldErrors.passwordTooShort', {
         minLength: MIN_PASSWORD_LENGTH,
       });
     }
     const byteCount = new TextEncoder().encode(password).length;
     return (
-      byteCount <= MAX_PASSWORD_BYTES || i18n.t('staff.rules.passwordTooLong')
+      byteCount <= MAX_PASSWORD_BYTES ||
+      i18n.t('common.fieldErrors.passwordTooLong')
     );
   },
 };

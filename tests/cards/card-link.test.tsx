@@ -3,13 +3,11 @@ import { CARD_UIDS } from '../../dev/school';
 import {
   createCard,
   createStudent,
-  getRequestBodies,
   openStudent,
-  stubError,
-  stubResponse,
 } from '../students/student-support';
 import { pressButton } from '../support/render-app';
 import { advanceTime } from '../support/test-clock';
+import { respondWithBody, respondWithError } from '../support/test-server';
 
 const AMARA = createStudent('Amara Okafor');
 const DANIEL = createStudent('Daniel Kim');
@@ -19,8 +17,11 @@ const CHANGE_ROUTES = /^POST \/cards/;
 
 async function startAction(student, buttonName, foundCards = [SPARE_CARD]) {
   const phone = await openStudent(student);
-  stubResponse(phone, 'GET /cards', { items: foundCards });
-  stubResponse(phone, CHANGE_ROUTES, SPARE_CARD);
+  phone.server.overrideRoute(
+    'GET /cards',
+    respondWithBody({ items: foundCards }),
+  );
+  phone.server.overrideRoute(CHANGE_ROUTES, respondWithBody(SPARE_CARD));
   await pressButton(buttonName);
   return phone;
 }
@@ -40,7 +41,7 @@ describe('Link card', () => {
     expect(getChangeRoutes(phone)).toEqual([]);
     await pressButton('Link this card');
 
-    expect(getRequestBodies(phone, LINK_ROUTE)).toEqual([
+    expect(phone.server.getRequestBodies(LINK_ROUTE)).toEqual([
       { studentId: DANIEL.id },
     ]);
   });
@@ -48,7 +49,10 @@ describe('Link card', () => {
   test('the student then shows the card', async () => {
     const phone = await startLink();
     await phone.tapCard(SPARE_CARD.uid);
-    stubResponse(phone, /^GET \/students/, { ...DANIEL, card: SPARE_CARD });
+    phone.server.overrideRoute(
+      /^GET \/students/,
+      respondWithBody({ ...DANIEL, card: SPARE_CARD }),
+    );
     await pressButton('Link this card');
 
     expect(screen.getByRole('button', { name: 'Unlink' })).toBeOnTheScreen();
@@ -93,7 +97,10 @@ describe('Link card', () => {
 
   test('a link that another admin made first is reported', async () => {
     const phone = await startLink();
-    stubError(phone, LINK_ROUTE, 409, 'card_already_linked');
+    phone.server.overrideRoute(
+      LINK_ROUTE,
+      respondWithError(409, 'card_already_linked'),
+    );
     await phone.tapCard(SPARE_CARD.uid);
     await pressButton('Link this card');
 
@@ -143,7 +150,7 @@ describe('Replace lost card', () => {
     await phone.tapCard(SPARE_CARD.uid);
     await pressButton('Replace card');
 
-    expect(getRequestBodies(phone, CHANGE_ROUTES)).toEqual([
+    expect(phone.server.getRequestBodies(CHANGE_ROUTES)).toEqual([
       { studentId: AMARA.id, retireCurrentCard: true },
     ]);
   });
@@ -180,14 +187,17 @@ describe('Unlink', () => {
 
   test('cancelling changes nothing', async () => {
     const phone = await startAction(AMARA, 'Unlink');
-    await pressButton('Cancel');
+    await pressButton('Keep card');
 
     expect(getChangeRoutes(phone)).toEqual([]);
   });
 
   test('the confirmation closes when another admin replaces the card', async () => {
     const phone = await startAction(AMARA, 'Unlink');
-    stubResponse(phone, /^GET \/students/, { ...AMARA, card: SPARE_CARD });
+    phone.server.overrideRoute(
+      /^GET \/students/,
+      respondWithBody({ ...AMARA, card: SPARE_CARD }),
+    );
     await phone.emitEvent('card:changed');
     await advanceTime(2000);
 

@@ -1,13 +1,9 @@
 import { screen } from '@testing-library/react-native';
-import {
-  createCard,
-  enterText,
-  getRequestBodies,
-  openMoreEntry,
-  stubError,
-} from '../students/student-support';
-import { pressButton } from '../support/render-app';
+import { REQUEST_TIMEOUT_MS } from '../../src/services/api/server-transport';
+import { createCard, enterText } from '../students/student-support';
+import { openMoreEntry, pressButton } from '../support/render-app';
 import { advanceTime } from '../support/test-clock';
+import { respondWithError, withholdResponse } from '../support/test-server';
 
 const FIRST_UID = '04E5772B106A80';
 const SECOND_UID = '04E5772B106B80';
@@ -48,7 +44,7 @@ test('the next card follows a save, without the previous label', async () => {
   await phone.tapCard(SECOND_UID);
   await pressButton('Save');
 
-  expect(getRequestBodies(phone, 'POST /cards')).toEqual([
+  expect(phone.server.getRequestBodies('POST /cards')).toEqual([
     { uid: FIRST_UID, label: 'Blue 0143' },
     { uid: SECOND_UID, label: null },
   ]);
@@ -99,7 +95,7 @@ test.each([
   '%i %s stays visible while the card is on the reader',
   async (status, code, expectedText) => {
     const phone = await openRegistration();
-    stubError(phone, 'POST /cards', status, code);
+    phone.server.overrideRoute('POST /cards', respondWithError(status, code));
     await saveCard(phone, FIRST_UID);
     await phone.tapCard(FIRST_UID);
 
@@ -109,7 +105,10 @@ test.each([
 
 test('the next card clears a refusal', async () => {
   const phone = await openRegistration();
-  stubError(phone, 'POST /cards', 409, 'card_already_registered');
+  phone.server.overrideRoute(
+    'POST /cards',
+    respondWithError(409, 'card_already_registered'),
+  );
   await saveCard(phone, FIRST_UID);
   await phone.tapCard(SECOND_UID);
 
@@ -124,9 +123,28 @@ test('a save that failed offline can be repeated without another tap', async () 
   await phone.setOnline(true);
   await pressButton('Save');
 
-  expect(getRequestBodies(phone, 'POST /cards')).toEqual([
+  expect(phone.server.getRequestBodies('POST /cards')).toEqual([
     { uid: FIRST_UID, label: 'Blue 0143' },
   ]);
+});
+
+test('leaving with a card that is read but not saved asks first', async () => {
+  const phone = await openRegistration();
+  await phone.tapCard(FIRST_UID);
+  await pressButton('Back');
+
+  expect(screen.getByText('Discard your changes?')).toBeOnTheScreen();
+});
+
+test('a save that fails after the screen was closed is reported', async () => {
+  const phone = await openRegistration();
+  phone.server.overrideRoute('POST /cards', withholdResponse);
+  await saveCard(phone, FIRST_UID);
+  await pressButton('Back');
+  await pressButton('Discard changes');
+  await advanceTime(REQUEST_TIMEOUT_MS);
+
+  expect(screen.getByText(/^No connection/)).toBeOnTheScreen();
 });
 
 test.each([

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { pressTab, renderApp } from '../support/render-app';
 import { AMARA } from '../support/students';
+import { respondWithItems } from '../support/test-server';
 
 export const FRIDAY = '2027-01-08';
 
@@ -37,19 +38,12 @@ export function buildServerScan(overrides = {}) {
   };
 }
 
-export function serveItems(phone, route, items) {
-  return phone.server.overrideRoute(route, () => ({
-    status: 200,
-    body: { items },
-  }));
-}
-
 export async function openHistory({
   summaries = [buildSummary()],
   login = 'attendant',
 } = {}) {
   const phone = await renderApp({ login });
-  serveItems(phone, 'GET /history', summaries);
+  phone.server.overrideRoute('GET /history', respondWithItems(summaries));
   await pressTab('History');
   return phone;
 }

@@ -11,13 +11,8 @@ import {
 import { openScanScreen } from '../support/scan-helpers';
 import { AMARA } from '../support/students';
 import { advanceTime, TODAY } from '../support/test-clock';
-import { withholdResponse } from '../support/test-server';
-import {
-  buildSummary,
-  openHistory,
-  SERVER_ERROR,
-  serveItems,
-} from './history-fixtures';
+import { respondWithItems, withholdResponse } from '../support/test-server';
+import { buildSummary, openHistory, SERVER_ERROR } from './history-fixtures';
 
 function getLastQuery(phone) {
   return phone.server.getRequests('GET /history').at(-1).query;
@@ -118,7 +113,10 @@ test('a failed load can be retried', async () => {
   const phone = await renderApp();
   phone.server.overrideRoute('GET /history', () => SERVER_ERROR);
   await pressTab('History');
-  serveItems(phone, 'GET /history', [buildSummary()]);
+  phone.server.overrideRoute(
+    'GET /history',
+    respondWithItems([buildSummary()]),
+  );
 
   await pressButton('Try again');
 
@@ -127,7 +125,10 @@ test('a failed load can be retried', async () => {
 
 test('pull-to-refresh reloads the counts', async () => {
   const phone = await openHistory();
-  serveItems(phone, 'GET /history', [buildSummary({ present: 5 })]);
+  phone.server.overrideRoute(
+    'GET /history',
+    respondWithItems([buildSummary({ present: 5 })]),
+  );
 
   fireEvent(screen.UNSAFE_getAllByType(RefreshControl).at(-1), 'refresh');
   await advanceTime();

@@ -8,16 +8,15 @@ import {
 import { openScanScreen } from '../support/scan-helpers';
 import { AMARA } from '../support/students';
 import { advanceTime } from '../support/test-clock';
-import {
-  buildServerScan,
-  FRIDAY,
-  openHistory,
-  serveItems,
-} from './history-fixtures';
+import { respondWithItems } from '../support/test-server';
+import { buildServerScan, FRIDAY, openHistory } from './history-fixtures';
 
 async function openFriday(scans) {
   const phone = await openHistory();
-  serveItems(phone, `GET /history/${FRIDAY}/scans`, scans);
+  phone.server.overrideRoute(
+    `GET /history/${FRIDAY}/scans`,
+    respondWithItems(scans),
+  );
   await pressButton(/^Friday 8 January/);
   await advanceTime(100);
   return phone;

@@ -1,8 +1,12 @@
 import { screen } from '@testing-library/react-native';
-import { stubError, stubResponse } from '../students/student-support';
 import { pressButton, pressTab } from '../support/render-app';
 import { advanceTime } from '../support/test-clock';
-import { loseResponse, withholdResponse } from '../support/test-server';
+import {
+  loseResponse,
+  respondWithBody,
+  respondWithError,
+  withholdResponse,
+} from '../support/test-server';
 import {
   createCardReport,
   getImportQueries,
@@ -53,7 +57,7 @@ test('a file without valid rows cannot be imported', async () => {
 
 test('the result shows the counts of the import, not of the preview', async () => {
   const phone = await openPreview(createCardReport([{}, {}, {}]));
-  stubResponse(phone, IMPORT_ROUTES, MIXED_REPORT);
+  phone.server.overrideRoute(IMPORT_ROUTES, respondWithBody(MIXED_REPORT));
   await pressButton('Import 3 cards');
 
   expect(screen.getByLabelText('Created: 1')).toBeOnTheScreen();
@@ -86,10 +90,9 @@ test('the result shares the skipped rows', async () => {
 describe('Check with a card', () => {
   async function startCheck() {
     const phone = await openPreview(MIXED_REPORT);
-    stubResponse(
-      phone,
+    phone.server.overrideRoute(
       IMPORT_ROUTES,
-      createCardReport([{}], { uidFormat: 'decimal' }),
+      respondWithBody(createCardReport([{}], { uidFormat: 'decimal' })),
     );
     await pressButton(/Check with a card/);
     return phone;
@@ -123,7 +126,10 @@ describe('Check with a card', () => {
 
   test('a card that is not in the file is not used as the sample', async () => {
     const phone = await startCheck();
-    stubError(phone, IMPORT_ROUTES, 422, 'sample_not_in_file');
+    phone.server.overrideRoute(
+      IMPORT_ROUTES,
+      respondWithError(422, 'sample_not_in_file'),
+    );
     await phone.tapCard(SAMPLE_UID);
     await pressButton('Cancel');
     expect(
@@ -159,10 +165,11 @@ describe('a lost response to Import', () => {
 
   test('a check that finds the cards stored shows the result', async () => {
     const phone = await loseImportResponse();
-    stubResponse(
-      phone,
+    phone.server.overrideRoute(
       IMPORT_ROUTES,
-      createCardReport([{ reasonCode: 'card_already_registered' }]),
+      respondWithBody(
+        createCardReport([{ reasonCode: 'card_already_registered' }]),
+      ),
     );
     await pressButton('Check the import');
 
@@ -171,7 +178,10 @@ describe('a lost response to Import', () => {
 
   test('a check that does not find them offers Import again', async () => {
     const phone = await loseImportResponse();
-    stubResponse(phone, IMPORT_ROUTES, createCardReport([{}]));
+    phone.server.overrideRoute(
+      IMPORT_ROUTES,
+      respondWithBody(createCardReport([{}])),
+    );
     await pressButton('Check the import');
 
     expect(screen.getByText(/not saved yet/)).toBeOnTheScreen();

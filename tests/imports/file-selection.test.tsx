@@ -1,8 +1,11 @@
 import { screen } from '@testing-library/react-native';
-import { stubError, stubResponse } from '../students/student-support';
 import { pressButton } from '../support/render-app';
 import { advanceTime } from '../support/test-clock';
-import { withholdResponse } from '../support/test-server';
+import {
+  respondWithBody,
+  respondWithError,
+  withholdResponse,
+} from '../support/test-server';
 import {
   createCardReport,
   getImportQueries,
@@ -30,7 +33,10 @@ test('cancelling the picker keeps the preview', async () => {
 
 test('a corrected file with the same name gets a new preview', async () => {
   const phone = await openPreview(createCardReport([{}]));
-  stubResponse(phone, IMPORT_ROUTES, createCardReport([{}, {}]));
+  phone.server.overrideRoute(
+    IMPORT_ROUTES,
+    respondWithBody(createCardReport([{}, {}])),
+  );
   await pickFile(phone);
 
   expect(screen.getByText('Import 2 cards')).toBeOnTheScreen();
@@ -96,7 +102,10 @@ test.each([
   ],
 ])('%s names the cause and the fix', async (code, details, expectedText) => {
   const phone = await openImport();
-  stubError(phone, IMPORT_ROUTES, 422, code, details);
+  phone.server.overrideRoute(
+    IMPORT_ROUTES,
+    respondWithError(422, code, details),
+  );
   await pickFile(phone);
 
   expect(screen.getByText(expectedText)).toBeOnTheScreen();
@@ -104,7 +113,10 @@ test.each([
 
 test('a file that was picked offline can be checked later', async () => {
   const phone = await openImport();
-  stubResponse(phone, IMPORT_ROUTES, createCardReport([{}]));
+  phone.server.overrideRoute(
+    IMPORT_ROUTES,
+    respondWithBody(createCardReport([{}])),
+  );
   await phone.setOnline(false);
   await pickFile(phone);
   await phone.setOnline(true);

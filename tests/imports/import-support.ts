@@ -1,5 +1,5 @@
-import { openMoreEntry, stubResponse } from '../students/student-support';
-import { pressButton, pressTab } from '../support/render-app';
+import { openMoreEntry, pressButton, pressTab } from '../support/render-app';
+import { respondWithBody } from '../support/test-server';
 
 export const IMPORT_ROUTES = /^POST \/(cards|students)\/import$/;
 
@@ -39,7 +39,7 @@ export async function pickFile(phone, content = 'uid\n04AA0000\n') {
 
 export async function openPreview(report, kind = 'Cards') {
   const phone = await openImport(kind);
-  stubResponse(phone, IMPORT_ROUTES, report);
+  phone.server.overrideRoute(IMPORT_ROUTES, respondWithBody(report));
   await pickFile(phone);
   return phone;
 }

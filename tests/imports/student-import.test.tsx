@@ -1,7 +1,10 @@
 import { screen } from '@testing-library/react-native';
-import { stubError, stubResponse } from '../students/student-support';
 import { pressButton, pressControl, pressTab } from '../support/render-app';
-import { loseResponse } from '../support/test-server';
+import {
+  loseResponse,
+  respondWithBody,
+  respondWithError,
+} from '../support/test-server';
 import { getImportQueries, IMPORT_ROUTES, openPreview } from './import-support';
 
 const ROW = { status: 'valid', reasonCode: null, bus: '15' };
@@ -46,7 +49,10 @@ function pressSwitch() {
 
 async function enableDeactivation() {
   const phone = await openPreview(REPORT, 'Students');
-  stubResponse(phone, IMPORT_ROUTES, DEACTIVATING_REPORT);
+  phone.server.overrideRoute(
+    IMPORT_ROUTES,
+    respondWithBody(DEACTIVATING_REPORT),
+  );
   await pressSwitch();
   return phone;
 }
@@ -98,9 +104,12 @@ test('an import that deactivates is sent after a confirmation', async () => {
 
 test('a row without a roster number keeps the switch off', async () => {
   const phone = await openPreview(REPORT, 'Students');
-  stubError(phone, IMPORT_ROUTES, 422, 'row_student_unidentified', {
-    rowNumber: 9,
-  });
+  phone.server.overrideRoute(
+    IMPORT_ROUTES,
+    respondWithError(422, 'row_student_unidentified', {
+      rowNumber: 9,
+    }),
+  );
   await pressSwitch();
 
   expect(
@@ -115,12 +124,15 @@ test('after a lost response, unchanged rows show that the import finished', asyn
   await pressButton('Import 3 changes');
   await pressButton('Import and deactivate');
   const rows = REPORT.rows.map(row => ({ ...row, change: 'unchanged' }));
-  stubResponse(phone, IMPORT_ROUTES, {
-    ...REPORT,
-    created: 0,
-    updatedCount: 0,
-    rows,
-  });
+  phone.server.overrideRoute(
+    IMPORT_ROUTES,
+    respondWithBody({
+      ...REPORT,
+      created: 0,
+      updatedCount: 0,
+      rows,
+    }),
+  );
   await pressButton('Check the import');
 
   expect(screen.getByText('1 student deactivated')).toBeOnTheScreen();

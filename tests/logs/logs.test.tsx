@@ -66,7 +66,7 @@ test('cancelling Clear keeps the log', async () => {
   await openLogsAfterScan();
   await pressButton('Clear');
 
-  await pressButton('Cancel');
+  await pressButton('Keep log');
 
   expect(screen.getByText(new RegExp(AMARA.cardUid))).toBeOnTheScreen();
 });

@@ -1,8 +1,5 @@
-import { pressButton, pressTab, renderApp } from '../support/render-app';
+import { openMoreEntry } from '../support/render-app';
 
-export async function openSettings(options?) {
-  const phone = await renderApp(options);
-  await pressTab('More');
-  await pressButton('Settings');
-  return phone;
+export function openSettings(options?) {
+  return openMoreEntry('Settings', { login: 'attendant', ...options });
 }

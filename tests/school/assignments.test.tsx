@@ -2,15 +2,16 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { pressButton, pressControl } from '../support/render-app';
 import { TODAY } from '../support/test-clock';
 import {
-  createAssignment,
-  createSchoolPhone,
-  getBus,
-  getRequestBodies,
-  getStaffId,
-  openBusDetail,
   respondWithBody,
   respondWithError,
   respondWithItems,
+} from '../support/test-server';
+import {
+  createAssignment,
+  createSchoolPhone,
+  getBus,
+  getStaffId,
+  openBusDetail,
 } from './school-fixtures';
 
 const CREATE_ROUTE = 'POST /assignments';
@@ -77,7 +78,7 @@ test('assigns an attendant from a date on', async () => {
   fireEvent.changeText(screen.getByLabelText(/^Date picker/), FRIDAY);
   await pressButton('Assign');
 
-  expect(getRequestBodies(phone, CREATE_ROUTE)).toEqual([
+  expect(phone.server.getRequestBodies(CREATE_ROUTE)).toEqual([
     { ...NEW_ASSIGNMENT_IDS, startDate: FRIDAY, endDate: null },
   ]);
 });
@@ -89,7 +90,7 @@ test('assigns a substitute for one day', async () => {
   await pressControl('tab', 'Substitute');
   await pressButton('Assign');
 
-  expect(getRequestBodies(phone, CREATE_ROUTE)).toEqual([
+  expect(phone.server.getRequestBodies(CREATE_ROUTE)).toEqual([
     { ...NEW_ASSIGNMENT_IDS, startDate: TODAY, endDate: TODAY },
   ]);
 });

@@ -2,14 +2,13 @@ import { screen } from '@testing-library/react-native';
 import { listLinkedStudents } from '../../dev/school';
 import { pressButton, pressTab, renderApp } from '../support/render-app';
 import { advanceTime } from '../support/test-clock';
+import { respondWithError, respondWithItems } from '../support/test-server';
 import {
   createAttentionStatus,
   createPhoneWithStatuses,
   createSchoolPhone,
   POLLING_INTERVAL_MS,
   recordScan,
-  respondWithError,
-  respondWithItems,
 } from './school-fixtures';
 
 const STATUS_ROUTE = 'GET /buses/status';

@@ -3,6 +3,7 @@ import { deriveId } from '../../dev/fake-server/fake-school';
 import { listLinkedStudents } from '../../dev/school';
 import { pressButton } from '../support/render-app';
 import { advanceTime } from '../support/test-clock';
+import { respondWithError, respondWithItems } from '../support/test-server';
 import {
   createAttentionStatus,
   createPhoneWithStatuses,
@@ -12,8 +13,6 @@ import {
   openBusDetail,
   POLLING_INTERVAL_MS,
   recordScan,
-  respondWithError,
-  respondWithItems,
   YESTERDAY,
 } from './school-fixtures';
 

@@ -2,18 +2,19 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { REQUEST_TIMEOUT_MS } from '../../src/services/api/server-transport';
 import { pressButton, pressControl } from '../support/render-app';
 import { advanceTime } from '../support/test-clock';
-import { withholdResponse } from '../support/test-server';
+import {
+  respondWithError,
+  respondWithItems,
+  withholdResponse,
+} from '../support/test-server';
 import {
   createSchoolPhone,
   createStatus,
   echoRequestBody,
   fillFields,
   getBus,
-  getRequestBodies,
   openBusDetail,
   openBuses,
-  respondWithError,
-  respondWithItems,
 } from './school-fixtures';
 
 const CREATE_ROUTE = 'POST /buses';
@@ -37,7 +38,7 @@ test('sends a new bus', async () => {
 
   await pressButton('Save');
 
-  expect(getRequestBodies(phone, CREATE_ROUTE)).toEqual([
+  expect(phone.server.getRequestBodies(CREATE_ROUTE)).toEqual([
     { number: '9', routeName: 'Lakeside', active: true },
   ]);
 });
@@ -131,14 +132,22 @@ test('reports a save that fails after the form was closed', async () => {
   expect(screen.getByText(/^No connection/)).toBeOnTheScreen();
 });
 
+test('warns before a save that the phone is offline', async () => {
+  const phone = await fillNewBus();
+
+  await phone.setOnline(false);
+
+  expect(screen.getByText('Offline · saving needs internet')).toBeOnTheScreen();
+});
+
 test('takes a bus out of service', async () => {
   const phone = await openEditForm({ [UPDATE_ROUTE]: echoRequestBody });
 
   await pressControl('switch', /^In service/);
   await pressButton('Save');
 
-  expect(getRequestBodies(phone, UPDATE_ROUTE)).toEqual([
-    { number: '4', routeName: 'Hillcrest', active: false },
+  expect(phone.server.getRequestBodies(UPDATE_ROUTE)).toEqual([
+    { active: false },
   ]);
 });
 

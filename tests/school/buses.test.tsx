@@ -1,7 +1,11 @@
 import { screen } from '@testing-library/react-native';
 import { pressButton, pressControl } from '../support/render-app';
 import { advanceTime } from '../support/test-clock';
-import { withholdResponse } from '../support/test-server';
+import {
+  respondWithError,
+  respondWithItems,
+  withholdResponse,
+} from '../support/test-server';
 import {
   createAttentionStatus,
   createPhoneWithStatuses,
@@ -11,8 +15,6 @@ import {
   getTimestamp,
   openBuses,
   POLLING_INTERVAL_MS,
-  respondWithError,
-  respondWithItems,
   YESTERDAY,
 } from './school-fixtures';
 

@@ -2,9 +2,10 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { subMinutes } from 'date-fns/subMinutes';
 import { BUSES, deriveId } from '../../dev/fake-server/fake-school';
 import { getLogin, listLogins } from '../../dev/school';
-import { pressButton, pressTab, renderApp } from '../support/render-app';
+import { openMoreEntry, pressButton } from '../support/render-app';
 import { START_TIME, TODAY } from '../support/test-clock';
 import { createPhone } from '../support/test-phone';
+import { respondWithBody, respondWithItems } from '../support/test-server';
 
 export const YESTERDAY = '2027-01-10';
 export const POLLING_INTERVAL_MS = 15_000;
@@ -28,18 +29,6 @@ export function getStaffId(loginName) {
 
 export function getTimestamp(minutesAgo) {
   return subMinutes(START_TIME, minutesAgo).toISOString();
-}
-
-export function respondWithBody(body) {
-  return () => ({ status: 200, body });
-}
-
-export function respondWithItems(items) {
-  return respondWithBody({ items });
-}
-
-export function respondWithError(status, code) {
-  return () => ({ status, body: { code, message: code } });
 }
 
 export function echoRequestBody({ body }) {
@@ -144,15 +133,8 @@ export function createPhoneWithStatuses(statuses) {
   return createSchoolPhone({ 'GET /buses/status': respondWithItems(statuses) });
 }
 
-async function openMoreEntry(name, phone, login) {
-  await renderApp({ login, phone });
-  await pressTab('More');
-  await pressButton(name);
-  return phone;
-}
-
 export function openBuses(phone = createSchoolPhone()) {
-  return openMoreEntry(/^Buses/, phone, 'unassignedAdmin');
+  return openMoreEntry('Buses', { phone, login: 'unassignedAdmin' });
 }
 
 /** Opens bus 4. */
@@ -166,15 +148,11 @@ export function openStaff(
   phone = createSchoolPhone(),
   login = 'unassignedAdmin',
 ) {
-  return openMoreEntry(/^Staff/, phone, login);
+  return openMoreEntry('Staff', { phone, login });
 }
 
 export function fillFields(valuesByLabel) {
   for (const [label, value] of Object.entries(valuesByLabel)) {
     fireEvent.changeText(screen.getByLabelText(label), value);
   }
-}
-
-export function getRequestBodies(phone, route) {
-  return phone.server.getRequests(route).map(({ body }) => body);
 }

@@ -1,13 +1,12 @@
 import { screen } from '@testing-library/react-native';
 import { pressButton, renderApp } from '../support/render-app';
 import { advanceTime } from '../support/test-clock';
-import { withholdResponse } from '../support/test-server';
 import {
-  COMPLETE_SETUP,
-  createSchoolPhone,
   respondWithBody,
   respondWithError,
-} from './school-fixtures';
+  withholdResponse,
+} from '../support/test-server';
+import { COMPLETE_SETUP, createSchoolPhone } from './school-fixtures';
 
 const SETUP_ROUTE = 'GET /setup-status';
 const NO_BUS_TEXT = /^No bus assigned today/;

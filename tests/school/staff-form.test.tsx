@@ -1,14 +1,12 @@
 import { screen } from '@testing-library/react-native';
-import { getLogin } from '../../dev/school';
 import { pressButton, pressControl } from '../support/render-app';
+import { respondWithError } from '../support/test-server';
 import {
   createSchoolPhone,
   echoRequestBody,
   fillFields,
-  getRequestBodies,
   getStaffId,
   openStaff,
-  respondWithError,
 } from './school-fixtures';
 
 const CREATE_ROUTE = 'POST /staff';
@@ -49,7 +47,7 @@ test('an admin adds an attendant', async () => {
 
   await pressButton('Save');
 
-  expect(getRequestBodies(phone, CREATE_ROUTE)).toEqual([
+  expect(phone.server.getRequestBodies(CREATE_ROUTE)).toEqual([
     { ...NEW_ACCOUNT, role: 'attendant' },
   ]);
 });
@@ -70,7 +68,7 @@ test('a superadmin adds an admin', async () => {
   await pressControl('radio', /^Admin/);
   await pressButton('Save');
 
-  expect(getRequestBodies(phone, CREATE_ROUTE)).toEqual([
+  expect(phone.server.getRequestBodies(CREATE_ROUTE)).toEqual([
     { ...NEW_ACCOUNT, role: 'admin' },
   ]);
 });
@@ -115,19 +113,15 @@ test('reports an email that is taken', async () => {
   expect(screen.getByText('Another account uses this email')).toBeOnTheScreen();
 });
 
-test('an edit sends no password', async () => {
+test('an edit sends only the changed fields', async () => {
   const phone = await openAttendant();
   await pressButton('Edit account');
   fillFields({ 'Full name': 'Dana Reyes-Holt' });
 
   await pressButton('Save');
 
-  expect(getRequestBodies(phone, UPDATE_ROUTE)).toEqual([
-    {
-      displayName: 'Dana Reyes-Holt',
-      email: getLogin('attendant').email,
-      role: 'attendant',
-    },
+  expect(phone.server.getRequestBodies(UPDATE_ROUTE)).toEqual([
+    { displayName: 'Dana Reyes-Holt' },
   ]);
 });
 
@@ -138,7 +132,7 @@ test('a password reset sends only the password', async () => {
 
   await pressButton('Set new password');
 
-  expect(getRequestBodies(phone, UPDATE_ROUTE)).toEqual([
+  expect(phone.server.getRequestBodies(UPDATE_ROUTE)).toEqual([
     { password: NEW_ACCOUNT.password },
   ]);
 });

@@ -1,16 +1,17 @@
 import { screen } from '@testing-library/react-native';
 import { pressButton } from '../support/render-app';
-import { withholdResponse } from '../support/test-server';
+import {
+  respondWithError,
+  respondWithItems,
+  withholdResponse,
+} from '../support/test-server';
 import {
   createAssignment,
   createSchoolPhone,
   echoRequestBody,
   fillFields,
-  getRequestBodies,
   getStaffId,
   openStaff,
-  respondWithError,
-  respondWithItems,
 } from './school-fixtures';
 
 const ACCOUNT_ACTIONS = ['Edit account', 'Reset password', 'Disable account'];
@@ -119,7 +120,7 @@ test.each([
     await pressButton(new RegExp(`^${action} account`));
     await pressButton(action);
 
-    expect(getRequestBodies(phone, route)).toEqual([{ active }]);
+    expect(phone.server.getRequestBodies(route)).toEqual([{ active }]);
   },
 );
 

@@ -1,16 +1,12 @@
 import { screen } from '@testing-library/react-native';
-import { pressButton } from '../support/render-app';
+import { openMoreEntry, pressButton } from '../support/render-app';
 import { advanceTime, TODAY } from '../support/test-clock';
-import { withholdResponse } from '../support/test-server';
 import {
-  createStudent,
-  getRequestBodies,
-  openMoreEntry,
-  openStudent,
-  selectStudent,
-  stubError,
-  stubResponse,
-} from './student-support';
+  respondWithBody,
+  respondWithError,
+  withholdResponse,
+} from '../support/test-server';
+import { createStudent, openStudent, selectStudent } from './student-support';
 
 const AMARA = createStudent();
 const DETAIL_ROUTE = `GET /students/${AMARA.id}`;
@@ -58,7 +54,10 @@ test.each([
 
 test('the location is refreshed while the screen is open', async () => {
   const phone = await openStudent(AMARA);
-  stubResponse(phone, DETAIL_ROUTE, { ...AMARA, location: ON_BUS });
+  phone.server.overrideRoute(
+    DETAIL_ROUTE,
+    respondWithBody({ ...AMARA, location: ON_BUS }),
+  );
   await advanceTime(16_000);
 
   expect(screen.getByText('On bus 7 since 07:12')).toBeOnTheScreen();
@@ -92,9 +91,12 @@ test('a skeleton is shown until the student arrives', async () => {
 
 test('a failed request can be retried', async () => {
   const phone = await openMoreEntry('Cards & Students');
-  stubError(phone, DETAIL_ROUTE, 500, 'internal_error');
+  phone.server.overrideRoute(
+    DETAIL_ROUTE,
+    respondWithError(500, 'internal_error'),
+  );
   await selectStudent(AMARA);
-  stubResponse(phone, DETAIL_ROUTE, AMARA);
+  phone.server.overrideRoute(DETAIL_ROUTE, respondWithBody(AMARA));
   await pressButton('Try again');
 
   expect(screen.getByText(AMARA.cardUid)).toBeOnTheScreen();
@@ -119,11 +121,11 @@ test('offline, the loaded student is marked as possibly out of date', async () =
 
 test('an inactive student is reactivated after a confirmation', async () => {
   const phone = await openStudent({ ...AMARA, active: false });
-  stubResponse(phone, /^PATCH/, AMARA);
+  phone.server.overrideRoute(/^PATCH/, respondWithBody(AMARA));
   await pressButton('Reactivate');
   await pressButton('Reactivate student');
 
-  expect(getRequestBodies(phone, /^PATCH/)).toEqual([{ active: true }]);
+  expect(phone.server.getRequestBodies(/^PATCH/)).toEqual([{ active: true }]);
 });
 
 test('reactivation first needs a bus that is in service', async () => {

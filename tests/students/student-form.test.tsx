@@ -1,17 +1,14 @@
 import { screen } from '@testing-library/react-native';
 import { deriveId } from '../../dev/fake-server/fake-school';
-import { pressButton, pressControl } from '../support/render-app';
+import {
+  openMoreEntry,
+  pressButton,
+  pressControl,
+} from '../support/render-app';
 import { TODAY } from '../support/test-clock';
 import { createPhone } from '../support/test-phone';
-import {
-  createStudent,
-  enterText,
-  getRequestBodies,
-  openMoreEntry,
-  openStudent,
-  stubError,
-  stubResponse,
-} from './student-support';
+import { respondWithBody, respondWithError } from '../support/test-server';
+import { createStudent, enterText, openStudent } from './student-support';
 
 const DANIEL = createStudent('Daniel Kim');
 
@@ -22,8 +19,13 @@ async function selectBus(busNumber) {
 
 describe('adding', () => {
   async function openForm(existingPhone?) {
-    const phone = await openMoreEntry('Cards & Students', existingPhone);
-    stubResponse(phone, /^(POST|GET) \/students/, DANIEL);
+    const phone = await openMoreEntry('Cards & Students', {
+      phone: existingPhone,
+    });
+    phone.server.overrideRoute(
+      /^(POST|GET) \/students/,
+      respondWithBody(DANIEL),
+    );
     await pressButton('Add student');
     return phone;
   }
@@ -39,7 +41,7 @@ describe('adding', () => {
     const phone = await openForm();
     await submitStudent();
 
-    expect(getRequestBodies(phone, 'POST /students')).toEqual([
+    expect(phone.server.getRequestBodies('POST /students')).toEqual([
       { fullName: 'Daniel Kim', rosterRef: 'R-1063', busId: DANIEL.busId },
     ]);
   });
@@ -63,7 +65,10 @@ describe('adding', () => {
 
   test('a roster number that is in use is refused', async () => {
     const phone = await openForm();
-    stubError(phone, 'POST /students', 409, 'roster_ref_taken');
+    phone.server.overrideRoute(
+      'POST /students',
+      respondWithError(409, 'roster_ref_taken'),
+    );
     await submitStudent();
 
     expect(
@@ -94,7 +99,7 @@ describe('editing', () => {
 
   async function openForm(student = DANIEL) {
     const phone = await openStudent(student);
-    stubResponse(phone, UPDATE_ROUTE, student);
+    phone.server.overrideRoute(UPDATE_ROUTE, respondWithBody(student));
     await pressButton('Edit student');
     return phone;
   }
@@ -104,7 +109,7 @@ describe('editing', () => {
     await enterText('Full name', 'Daniel Kim-Lee');
     await pressButton('Save');
 
-    expect(getRequestBodies(phone, UPDATE_ROUTE)).toEqual([
+    expect(phone.server.getRequestBodies(UPDATE_ROUTE)).toEqual([
       { fullName: 'Daniel Kim-Lee' },
     ]);
   });
@@ -114,7 +119,7 @@ describe('editing', () => {
     await selectBus('7');
     await pressButton('Save');
 
-    expect(getRequestBodies(phone, UPDATE_ROUTE)).toEqual([
+    expect(phone.server.getRequestBodies(UPDATE_ROUTE)).toEqual([
       { busId: deriveId('7') },
     ]);
   });
@@ -132,7 +137,9 @@ describe('editing', () => {
     await pressButton(/Deactivate student/);
     await pressButton('Deactivate');
 
-    expect(getRequestBodies(phone, UPDATE_ROUTE)).toEqual([{ active: false }]);
+    expect(phone.server.getRequestBodies(UPDATE_ROUTE)).toEqual([
+      { active: false },
+    ]);
   });
 
   test('the confirmation warns about a student who is on a bus', async () => {

@@ -1,18 +1,20 @@
 import { screen } from '@testing-library/react-native';
-import { pressButton, pressControl } from '../support/render-app';
+import {
+  openMoreEntry,
+  pressButton,
+  pressControl,
+} from '../support/render-app';
 import { advanceTime } from '../support/test-clock';
 import { createPhone } from '../support/test-phone';
-import { withholdResponse } from '../support/test-server';
 import {
-  createStudent,
-  openMoreEntry,
-  searchStudents,
-  stubError,
-  stubResponse,
-} from './student-support';
+  respondWithBody,
+  respondWithError,
+  withholdResponse,
+} from '../support/test-server';
+import { createStudent, searchStudents } from './student-support';
 
 function openStudents(phone?) {
-  return openMoreEntry('Cards & Students', phone);
+  return openMoreEntry('Cards & Students', { phone });
 }
 
 function createPhoneWithStudents(fullNames) {
@@ -108,11 +110,9 @@ test('a skeleton is shown until the card cache arrives', async () => {
 
 test('a failed download of the card cache can be retried', async () => {
   const phone = createPhone();
-  const removeStub = stubError(
-    phone,
+  const removeStub = phone.server.overrideRoute(
     'GET /cards-cache',
-    500,
-    'internal_error',
+    respondWithError(500, 'internal_error'),
   );
   await openStudents(phone);
   removeStub();
@@ -129,7 +129,10 @@ describe('inactive students', () => {
 
   test('a search without matches continues among them', async () => {
     const phone = await openStudents();
-    stubResponse(phone, 'GET /students', { items: [student], totalCount: 1 });
+    phone.server.overrideRoute(
+      'GET /students',
+      respondWithBody({ items: [student], totalCount: 1 }),
+    );
     await searchStudents('quentin zuzu');
     await pressButton('Search inactive students');
 
@@ -141,10 +144,13 @@ describe('inactive students', () => {
 
   test('a truncated list states the total', async () => {
     const phone = await openStudents();
-    stubResponse(phone, 'GET /students', {
-      items: [student],
-      totalCount: 1200,
-    });
+    phone.server.overrideRoute(
+      'GET /students',
+      respondWithBody({
+        items: [student],
+        totalCount: 1200,
+      }),
+    );
     await pressControl('radio', 'Inactive');
 
     expect(screen.getByText(/^Showing 1 of 1,200/)).toBeOnTheScreen();

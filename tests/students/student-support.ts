@@ -1,8 +1,9 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { BUSES, createCardsCache } from '../../dev/fake-server/fake-school';
-import { pressButton, pressTab, renderApp } from '../support/render-app';
+import { openMoreEntry, pressButton } from '../support/render-app';
 import { advanceTime } from '../support/test-clock';
 import { createPhone } from '../support/test-phone';
+import { respondWithBody } from '../support/test-server';
 
 export function createCard(uid, fields = {}) {
   return {
@@ -42,31 +43,9 @@ export function createStudent(fullName = 'Amara Okafor', fields = {}) {
   };
 }
 
-export function stubResponse(phone, route, body) {
-  return phone.server.overrideRoute(route, () => ({ status: 200, body }));
-}
-
-export function stubError(phone, route, status, code, details = {}) {
-  return phone.server.overrideRoute(route, () => ({
-    status,
-    body: { code, message: code, ...details },
-  }));
-}
-
-export function getRequestBodies(phone, route) {
-  return phone.server.getRequests(route).map(request => request.body);
-}
-
 export async function enterText(label, text) {
   fireEvent.changeText(screen.getByLabelText(label), text);
   await advanceTime();
-}
-
-export async function openMoreEntry(title, phone = createPhone()) {
-  await renderApp({ login: 'superadmin', phone });
-  await pressTab('More');
-  await pressButton(new RegExp(title));
-  return phone;
 }
 
 export async function searchStudents(text) {
@@ -76,8 +55,11 @@ export async function searchStudents(text) {
 }
 
 export async function openStudent(student, phone = createPhone()) {
-  stubResponse(phone, `GET /students/${student.id}`, student);
-  await openMoreEntry('Cards & Students', phone);
+  phone.server.overrideRoute(
+    `GET /students/${student.id}`,
+    respondWithBody(student),
+  );
+  await openMoreEntry('Cards & Students', { phone });
   await selectStudent(student);
   return phone;
 }

@@ -52,3 +52,11 @@ export function pressButton(name) {
 export function pressTab(name) {
   return pressControl('tab', name);
 }
+
+/** Starts the app like `renderApp`, by default as the role that sees every entry. */
+export async function openMoreEntry(title, options = {}) {
+  const phone = await renderApp({ login: 'superadmin', ...options });
+  await pressTab('More');
+  await pressButton(new RegExp(`^${title}`));
+  return phone;
+}

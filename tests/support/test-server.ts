@@ -1,5 +1,8 @@
 import axios, { AxiosError } from 'axios';
-import { handleRequest } from '../../dev/fake-server/fake-api';
+import {
+  createErrorResponse,
+  handleRequest,
+} from '../../dev/fake-server/fake-api';
 import { FakeScanStore } from '../../dev/fake-server/fake-scan-store';
 import { REQUEST_TIMEOUT_MS } from '../../src/services/api/server-transport';
 import { TestSocket } from './test-socket';
@@ -15,6 +18,19 @@ export function withholdResponse() {
 export function loseResponse(_request, getDefaultResponse) {
   getDefaultResponse();
   throw new AxiosError('Network Error', AxiosError.ERR_NETWORK);
+}
+
+export function respondWithBody(body) {
+  return () => ({ status: 200, body });
+}
+
+export function respondWithItems(items) {
+  return respondWithBody({ items });
+}
+
+export function respondWithError(status, code, details = {}) {
+  const { body } = createErrorResponse(status, code);
+  return () => ({ status, body: { ...body, ...details } });
 }
 
 function matchesRoute(pattern, route) {
@@ -66,6 +82,10 @@ export class TestServer {
 
   getRequests(pattern) {
     return this.requests.filter(({ route }) => matchesRoute(pattern, route));
+  }
+
+  getRequestBodies(pattern) {
+    return this.getRequests(pattern).map(({ body }) => body);
   }
 
   emitEvent(eventName, payload?) {

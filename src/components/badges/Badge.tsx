@@ -29,6 +29,7 @@ export function Badge({ label, tone = 'neutral' }: BadgeProps): ReactElement {
 
 const styles = StyleSheet.create({
   badge: {
+    maxWidth: '100%',
     paddingHorizontal: SPACING.small,
     paddingVertical: 3,
     borderRadius: RADII.badge,

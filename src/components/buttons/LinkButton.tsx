@@ -2,21 +2,18 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { RADII, SIZES, SPACING } from '../../themes/geometry';
-import type { Tone } from '../../themes/theme';
 import { Typography } from '../text/Typography';
 import { PressableArea } from './PressableArea';
 
 interface LinkButtonProps {
   label: string;
   onPress(): unknown;
-  tone?: Tone;
   'aria-label'?: string;
 }
 
 export function LinkButton({
   label,
   onPress,
-  tone = 'success',
   'aria-label': ariaLabel = label,
 }: LinkButtonProps): ReactElement {
   const { runAction, isRunning } = useAsyncAction(onPress);
@@ -27,7 +24,7 @@ export function LinkButton({
       onPress={runAction}
       style={styles.link}
     >
-      <Typography variant="label" tone={isRunning ? 'neutral' : tone}>
+      <Typography variant="label" tone={isRunning ? 'neutral' : 'success'}>
         {label}
       </Typography>
     </PressableArea>

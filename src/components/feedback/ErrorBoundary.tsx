@@ -23,7 +23,6 @@ function RecoveryScreen({ onRetry }: RecoveryScreenProps): ReactElement {
 }
 
 interface ErrorBoundaryProps {
-  onError?(error: Error): void;
   children: ReactNode;
 }
 
@@ -40,10 +39,6 @@ export class ErrorBoundary extends Component<
 
   static getDerivedStateFromError(): ErrorBoundaryState {
     return { hasError: true };
-  }
-
-  componentDidCatch(error: Error): void {
-    this.props.onError?.(error);
   }
 
   render(): ReactNode {

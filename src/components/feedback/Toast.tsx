@@ -53,12 +53,14 @@ export function Toast({ message, tone }: ToastProps): ReactElement {
 const styles = StyleSheet.create({
   toast: {
     position: 'absolute',
-    left: SPACING.gap,
-    right: SPACING.gap,
+    left: SPACING.gutter,
+    right: SPACING.gutter,
+    minHeight: SIZES.touchTarget + SPACING.tiny,
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACING.gap,
-    padding: SPACING.gutter,
+    paddingHorizontal: SPACING.gutter,
+    paddingVertical: SPACING.gap,
     borderRadius: RADII.card,
     pointerEvents: 'none',
   },

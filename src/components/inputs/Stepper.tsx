@@ -15,7 +15,6 @@ interface StepperProps {
   minimum: number;
   maximum: number;
   onChange(value: number): unknown;
-  isDisabled?: boolean;
 }
 
 export function Stepper({
@@ -25,7 +24,6 @@ export function Stepper({
   minimum,
   maximum,
   onChange,
-  isDisabled = false,
 }: StepperProps): ReactElement {
   const { t } = useTranslation();
   return (
@@ -34,7 +32,7 @@ export function Stepper({
         variant="filled"
         icon={Minus}
         aria-label={t('common.decrease', { label })}
-        isDisabled={isDisabled || value <= minimum}
+        isDisabled={value <= minimum}
         onPress={() => onChange(value - 1)}
       />
       <Typography
@@ -49,7 +47,7 @@ export function Stepper({
         variant="filled"
         icon={Plus}
         aria-label={t('common.increase', { label })}
-        isDisabled={isDisabled || value >= maximum}
+        isDisabled={value >= maximum}
         onPress={() => onChange(value + 1)}
       />
     </View>

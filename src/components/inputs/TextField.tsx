@@ -81,6 +81,7 @@ const styles = StyleSheet.create({
     minWidth: 0,
     alignSelf: 'stretch',
     padding: 0,
+    paddingRight: 10,
     fontFamily: FONT_FAMILIES.regular,
     fontSize: 16,
     // FieldFrame draws the focus indicator.

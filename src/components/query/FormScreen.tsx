@@ -1,9 +1,11 @@
 import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import type { FormSubmission } from '../../hooks/useFormSubmit';
 import { Button } from '../buttons/Button';
 import { Banner } from '../feedback/Banner';
 import { StackHeader } from '../headers/StackHeader';
 import { ScrollScreen } from '../layout/ScrollScreen';
+import { OfflineBanner } from '../sync/OfflineBanner';
 
 interface FormScreenProps {
   title: string;
@@ -19,6 +21,7 @@ export function FormScreen({
   submission,
   children,
 }: FormScreenProps): ReactElement {
+  const { t } = useTranslation();
   const { submitForm, isSubmitting, errorMessage, discardSheet } = submission;
   return (
     <ScrollScreen
@@ -36,6 +39,7 @@ export function FormScreen({
         </>
       }
     >
+      {!errorMessage && <OfflineBanner message={t('common.savingOffline')} />}
       {children}
       {discardSheet}
     </ScrollScreen>

@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import {
   useEffect,
   useRef,
@@ -16,17 +17,18 @@ interface MutationSheetProps extends Omit<
   /** A mutation's trigger, without `unwrap`. */
   sendMutation(): Promise<{ error?: { code?: string } }>;
   successMessage: string;
-  /** Called after `onClose`. */
-  onSuccess?(): void;
+  /** Also leaves the sheet's screen after a success. */
+  shouldCloseScreen?: boolean;
 }
 
 /** Confirms and sends a mutation. A failure keeps the sheet open for a retry. */
 export function MutationSheet({
   sendMutation,
   successMessage,
-  onSuccess,
+  shouldCloseScreen,
   ...sheetProps
 }: MutationSheetProps): ReactElement {
+  const navigation = useNavigation();
   const showToast = useToast();
   const [errorMessage, setErrorMessage] = useState<string | null>(null);
   const isMounted = useRef(false);
@@ -44,7 +46,10 @@ export function MutationSheet({
     if (!error) {
       showToast(successMessage);
       sheetProps.onClose();
-      onSuccess?.();
+      // The user can leave the screen while the request is pending.
+      if (shouldCloseScreen && navigation.isFocused()) {
+        navigation.goBack();
+      }
     } else if (isMounted.current) {
       setErrorMessage(getErrorMessage(error));
     } else {

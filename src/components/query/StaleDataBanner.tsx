@@ -19,11 +19,11 @@ export function StaleDataBanner({
     <Banner
       tone="warning"
       icon={WifiOff}
-      message={t('setup.staleData.offline')}
+      message={t('common.staleData.offline')}
     />
   ) : (
     <RetryBanner
-      message={t('setup.staleData.refreshFailed')}
+      message={t('common.staleData.refreshFailed')}
       onRetry={onRetry}
     />
   );

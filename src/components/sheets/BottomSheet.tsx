@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   Animated,
@@ -15,13 +15,14 @@ import { useAnimatedNumber } from '../../hooks/useAnimatedNumber';
 import { RADII, SIZES, SPACING } from '../../themes/geometry';
 import { useTheme } from '../../themes/ThemeProvider';
 import { Typography } from '../text/Typography';
+import { SheetHandle } from './SheetHandle';
 
 const SLIDE_DURATION_MS = 260;
 const SHEET_PADDING = 20;
 
 interface BottomSheetProps {
   title: string;
-  /** Called for the Android back button and for a press outside the sheet. */
+  /** Called for the Android back button, a press outside the sheet and a drag down. */
   onClose(): void;
   /** Set when `children` is a virtualized list, which scrolls by itself. */
   hasOwnScrollView?: boolean;
@@ -47,6 +48,7 @@ export function BottomSheet({
     inputRange: [0, 1],
     outputRange: [windowHeight, 0],
   });
+  const [dragOffset] = useState(() => new Animated.Value(0));
   const heading = (
     <Typography role="heading" variant="title">
       {title}
@@ -88,10 +90,11 @@ export function BottomSheet({
             {
               backgroundColor: colors.sheet,
               paddingBottom: insets.bottom + SPACING.gutter,
-              transform: [{ translateY }],
+              transform: [{ translateY }, { translateY: dragOffset }],
             },
           ]}
         >
+          <SheetHandle dragOffset={dragOffset} onClose={onClose} />
           {hasOwnScrollView ? (
             <>
               <View style={styles.listHeading}>{heading}</View>
@@ -118,7 +121,6 @@ const styles = StyleSheet.create({
   dismissArea: { flexGrow: 1, outlineStyle: 'solid', outlineWidth: 0 },
   sheet: {
     flexShrink: 1,
-    paddingTop: SPACING.large,
     borderTopLeftRadius: RADII.sheet,
     borderTopRightRadius: RADII.sheet,
   },

@@ -1,8 +1,8 @@
-import Check from 'lucide-react-native/icons/check';
+import Circle from 'lucide-react-native/icons/circle';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
 import type { ReactElement } from 'react';
 import { FlatList, StyleSheet } from 'react-native';
 import { SPACING } from '../../themes/geometry';
-import { useTheme } from '../../themes/ThemeProvider';
 import { ListRow } from '../list-items/ListRow';
 import type { SelectionOption } from '../tabs/selection-props';
 import { Typography } from '../text/Typography';
@@ -32,8 +32,6 @@ export function OptionPickerSheet<Value extends string>({
   onSelect,
   onClose,
 }: OptionPickerSheetProps<Value>): ReactElement {
-  const { tones } = useTheme();
-
   function renderOption({
     value,
     label,
@@ -47,7 +45,7 @@ export function OptionPickerSheet<Value extends string>({
         title={label}
         subtitle={description}
         tone={isSelected ? 'success' : undefined}
-        trailing={isSelected && <Check color={tones.success.foreground} />}
+        icon={isSelected ? CircleCheck : Circle}
         onPress={() => {
           onClose();
           onSelect(value);

@@ -90,7 +90,7 @@ export const buses = {
       oneDay: 'This day only. The regular attendant stays assigned.',
     },
     alreadyAssigned: '{{name}} is already on this bus that day.',
-    movesFromBus: 'This moves {{name}} from bus {{number}}.',
+    movesFromBus: 'This moves {{name}} from bus\u00a0{{number}}.',
     submit: 'Assign',
     saved: '{{name}} assigned to bus {{number}}',
   },

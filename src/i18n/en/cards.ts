@@ -12,6 +12,7 @@ export const cards = {
   spareCardHint: 'Registered, and not yet linked',
   lostCard: 'Lost card',
   lostCardHint: '{{name}} will stop working',
+  keepCard: 'Keep card',
   link: {
     action: 'Link card',
     prompt: 'Tap the card to link',

@@ -9,6 +9,7 @@ export const common = {
   loading: 'Loading',
   loadFailed: 'Could not load this',
   shareFailed: 'Could not share the file. Try again.',
+  savingOffline: 'Offline · saving needs internet',
   clearSearch: 'Clear search',
   showPassword: 'Show password',
   hidePassword: 'Hide password',
@@ -16,6 +17,7 @@ export const common = {
   decrease: 'Decrease {{label}}',
   fieldValue: '{{label}}: {{value}}',
   busName: 'Bus {{number}}',
+  outOfService: 'Out of service',
   trips: { morning: 'Morning', evening: 'Evening' },
   actions: { board: 'Board', drop: 'Drop' },
   roles: { attendant: 'Attendant', admin: 'Admin', superadmin: 'Superadmin' },
@@ -25,6 +27,16 @@ export const common = {
     scan: 'Scan',
     logs: 'Logs',
     more: 'More',
+  },
+  staleData: {
+    offline: 'Offline · this may be out of date',
+    refreshFailed: 'Could not refresh. This may be out of date.',
+  },
+  fieldErrors: {
+    textTooLong: 'Use {{maxLength}} characters or fewer',
+    emailInvalid: 'Enter an email like name@school.org',
+    passwordTooShort: 'Use at least {{minLength}} characters',
+    passwordTooLong: 'This password is too long. Choose a shorter one.',
   },
   unsavedInput: {
     title: 'Discard your changes?',

@@ -7,7 +7,6 @@ export const history = {
   rangeShortened: 'History shows up to {{dayCount}} days at a time',
   chooseBus: 'Choose a bus',
   changeBus: 'Bus {{number}}, change bus',
-  inactiveBus: '{{routeName}} · out of service',
   today: 'Today',
   presentPercentage: '{{percentage}}% present',
   present: 'present',

@@ -90,7 +90,7 @@ export const imports = {
     sending: 'Uploading… {{percent}}%',
     checking: 'Checking the rows…',
     importing: 'Importing…',
-    offline: 'Offline. Importing needs a connection.',
+    offline: 'Offline · importing needs internet',
   },
   groupTabs: 'Rows',
   groups: {
@@ -138,6 +138,7 @@ export const imports = {
     message:
       'Everyone who is not in this file leaves their roster today, and their cards stop working. Earlier attendance does not change.',
     confirm: 'Import and deactivate',
+    cancel: 'Back to the preview',
   },
   submit: {
     cards_one: 'Import {{count}} card',

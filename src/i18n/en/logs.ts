@@ -15,5 +15,6 @@ export const logs = {
   clearMessage:
     'This removes every event from this phone. Your scans are not affected.',
   clearConfirm: 'Clear log',
+  clearCancel: 'Keep log',
   cleared: 'Log cleared',
 } as const;

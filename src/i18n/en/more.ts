@@ -44,7 +44,6 @@ export const more = {
     title: 'Change password',
     explanation:
       'You stay signed in on this phone. Your other phones are signed out.',
-    offline: 'Offline · saving needs internet',
     current: 'Current password',
     new: 'New password',
     hint: 'At least {{minLength}} characters',

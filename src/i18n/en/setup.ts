@@ -18,8 +18,4 @@ export const setup = {
       hint: 'Then scanning can start',
     },
   },
-  staleData: {
-    offline: 'Offline. This may be out of date.',
-    refreshFailed: 'Could not refresh. This may be out of date.',
-  },
 } as const;

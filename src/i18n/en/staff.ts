@@ -67,10 +67,4 @@ export const staff = {
     cancel: 'Keep disabled',
     saved: '{{name}} enabled',
   },
-  rules: {
-    textTooLong: 'Use {{maxLength}} characters or fewer',
-    emailInvalid: 'Enter an email like name@school.org',
-    passwordTooShort: 'Use at least {{minLength}} characters',
-    passwordTooLong: 'This password is too long. Choose a shorter one.',
-  },
 } as const;

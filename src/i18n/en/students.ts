@@ -42,6 +42,7 @@ export const students = {
     rejected: 'Rejected',
   },
   form: {
+    addTitle: 'New student',
     fullName: 'Full name',
     fullNameRequired: 'Enter the student’s name',
     rosterRef: 'Roster number',
@@ -53,7 +54,6 @@ export const students = {
     moveHint: 'The move starts today. Earlier attendance does not change.',
     noBuses: 'Every student needs a bus. Add one first.',
     addBus: 'Add bus',
-    offline: 'Offline. Saving needs a connection.',
     added: 'Student added',
     saved: 'Student saved',
   },
@@ -62,16 +62,17 @@ export const students = {
     hint: 'For a student who no longer rides',
     title: 'Deactivate this student?',
     message:
-      '{{fullName}} leaves the roster of bus {{busNumber}} today, and their card stops working. Earlier attendance does not change.',
+      '{{fullName}} leaves the roster of bus\u00a0{{busNumber}} today, and their card stops working. Earlier attendance does not change.',
     onBus: 'They are still recorded as on bus {{busNumber}}.',
     confirm: 'Deactivate',
+    cancel: 'Keep on the roster',
     saved: 'Student deactivated',
   },
   reactivate: {
     banner: 'Not on any roster',
     action: 'Reactivate',
     title: 'Reactivate this student?',
-    message: '{{fullName}} joins the roster of bus {{busNumber}} today.',
+    message: '{{fullName}} joins the roster of bus\u00a0{{busNumber}} today.',
     confirm: 'Reactivate student',
     busInactive:
       'Bus {{busNumber}} is out of service. Choose another bus, then reactivate this student.',

@@ -21,14 +21,14 @@ export interface CardChange {
 interface CardChangeSheetProps {
   change: CardChange;
   student: StudentDetail;
-  onSuccess?(): void;
+  shouldCloseScreen?: boolean;
   onClose(): void;
 }
 
 export function CardChangeSheet({
   change: { action, card },
   student,
-  ...callbacks
+  ...sheetProps
 }: CardChangeSheetProps): ReactElement {
   const { t } = useTranslation();
   const [linkCard] = useLinkCardMutation();
@@ -41,14 +41,16 @@ export function CardChangeSheet({
     unlink: () => unlinkCard(card.id),
     retire: () => retireCard(card.id),
   }[action];
+  const isDestructive = action === 'unlink' || action === 'retire';
 
   return (
     <MutationSheet
-      {...callbacks}
-      isDestructive={action === 'unlink' || action === 'retire'}
+      {...sheetProps}
+      isDestructive={isDestructive}
       title={t(`cards.${action}.title`)}
       message={t(`cards.${action}.message`, student)}
       confirmLabel={t(`cards.${action}.confirm`)}
+      cancelLabel={isDestructive ? t('cards.keepCard') : undefined}
       successMessage={t(`cards.${action}.saved`)}
       sendMutation={sendMutation}
     >

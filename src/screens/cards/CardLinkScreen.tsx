@@ -26,7 +26,6 @@ function describeUnavailableCard(card: Card | null, studentId: string): string {
 
 /** Links a tapped card. If the student has a card, that one is retired as lost. */
 export function CardLinkScreen({
-  navigation,
   route,
 }: RootScreenProps<'CardLink'>): ReactElement {
   const { t } = useTranslation();
@@ -48,12 +47,6 @@ export function CardLinkScreen({
     return null;
   }
 
-  function closeScreen(): void {
-    if (navigation.isFocused()) {
-      navigation.goBack();
-    }
-  }
-
   return (
     <ScrollScreen
       header={<StackHeader title={t(`cards.${action}.action`)} />}
@@ -67,7 +60,7 @@ export function CardLinkScreen({
         )
       }
     >
-      <OfflineBanner message={t('students.form.offline')} />
+      <OfflineBanner message={t('common.savingOffline')} />
       <CardPrompt
         title={t(`cards.${action}.prompt`)}
         isEnabled={change === null}
@@ -76,9 +69,9 @@ export function CardLinkScreen({
       <CardLinkDetails student={student} />
       {change && (
         <CardChangeSheet
+          shouldCloseScreen
           change={change}
           student={student}
-          onSuccess={closeScreen}
           onClose={() => setChange(null)}
         />
       )}

@@ -25,7 +25,9 @@ export function RegisterCardScreen(): ReactElement {
   const registration = useCardRegistration();
   const { uid, readerStatus, errorMessage, registeredCards } = registration;
   const form = useForm({ defaultValues: { label: '' } });
-  const { discardSheet } = useDiscardConfirmation(form.formState.isDirty);
+  const { discardSheet } = useDiscardConfirmation(
+    uid !== null || form.formState.isDirty,
+  );
   const { runAction: submitForm, isRunning } = useAsyncAction(
     form.handleSubmit(async ({ label }) => {
       Keyboard.dismiss();
@@ -49,7 +51,7 @@ export function RegisterCardScreen(): ReactElement {
         />
       }
     >
-      {!errorMessage && <OfflineBanner message={t('students.form.offline')} />}
+      {!errorMessage && <OfflineBanner message={t('common.savingOffline')} />}
       {uid === null ? (
         <>
           <ReaderBanner status={readerStatus} isPanelVisible />

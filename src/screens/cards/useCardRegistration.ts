@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useToast } from '../../components/feedback/ToastProvider';
@@ -35,6 +36,7 @@ interface CardRegistration {
 
 export function useCardRegistration(): CardRegistration {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const dispatch = useStoreDispatch();
   const showToast = useToast();
   const [registerCard, request] = useRegisterCardMutation();
@@ -77,6 +79,8 @@ export function useCardRegistration(): CardRegistration {
     if (card) {
       setRegisteredCards(cards => [card, ...cards]);
       showToast(t('cards.register.saved'));
+    } else if (!navigation.isFocused()) {
+      showToast(getErrorMessage(error), 'danger');
     }
     return card !== undefined;
   }

@@ -3,6 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Button } from '../../components/buttons/Button';
+import { toBusOption } from '../../components/inputs/bus-option';
 import { OptionPickerSheet } from '../../components/sheets/OptionPickerSheet';
 import { selectCachedBuses } from '../../redux/selectors/card-cache-selectors';
 import { useStoreSelector } from '../../redux/store/hooks';
@@ -32,13 +33,7 @@ export function BusChooser({ bus, onChange }: BusChooserProps): ReactElement {
       {isPickerOpen && (
         <OptionPickerSheet
           title={t('history.chooseBus')}
-          options={buses.map(({ id, number, routeName, active }) => ({
-            value: id,
-            label: t('common.busName', { number }),
-            description: active
-              ? routeName
-              : t('history.inactiveBus', { routeName }),
-          }))}
+          options={buses.map(toBusOption)}
           selectedValue={bus.id}
           onSelect={onChange}
           onClose={() => setIsPickerOpen(false)}

@@ -53,6 +53,7 @@ function ImportButton({
           title={t('imports.deactivation.title', { count: deactivatedCount })}
           message={t('imports.deactivation.message')}
           confirmLabel={t('imports.deactivation.confirm')}
+          cancelLabel={t('imports.deactivation.cancel')}
           onConfirm={fileImport.importRows}
           onClose={() => setIsConfirming(false)}
         />

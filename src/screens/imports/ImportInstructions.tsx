@@ -3,7 +3,7 @@ import Nfc from 'lucide-react-native/icons/nfc';
 import Users from 'lucide-react-native/icons/users';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, View } from 'react-native';
+import { View } from 'react-native';
 import { Button } from '../../components/buttons/Button';
 import { EmptyState } from '../../components/feedback/EmptyState';
 import { SectionHeading } from '../../components/headers/SectionHeading';
@@ -61,11 +61,9 @@ export function ImportInstructions({
       />
       <SectionHeading title={t('imports.start.header')} />
       <Surface>
-        <ScrollView horizontal>
-          <Typography selectable variant="mono" tone="success">
-            {columns.join(',')}
-          </Typography>
-        </ScrollView>
+        <Typography selectable variant="mono" tone="success">
+          {columns.join(',')}
+        </Typography>
         {columns.map(column => (
           <View key={column}>
             <Typography variant="monoCaption">{column}</Typography>

@@ -82,12 +82,15 @@ export function ImportResult({
         <Button label={t('common.done')} onPress={() => navigation.goBack()} />
       }
     >
-      <EmptyState
-        icon={Check}
-        tone="success"
-        title={t('imports.result.title')}
-        message={file.source.name}
-      />
+      {/* Without the wrapper, EmptyState fills the spare height. */}
+      <View>
+        <EmptyState
+          icon={Check}
+          tone="success"
+          title={t('imports.result.title')}
+          message={file.source.name}
+        />
+      </View>
       <ResultCounts result={result} />
       <ListGroup>
         {result.skipped > 0 && (

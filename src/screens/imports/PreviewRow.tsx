@@ -73,6 +73,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACING.gutter,
     paddingVertical: 10,
   },
-  rowNumber: { minWidth: 52 },
+  rowNumber: { minWidth: 60 },
   texts: { flex: 1 },
 });

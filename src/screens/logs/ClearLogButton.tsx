@@ -40,6 +40,7 @@ export function ClearLogButton({
           title={t('logs.clearTitle')}
           message={t('logs.clearMessage')}
           confirmLabel={t('logs.clearConfirm')}
+          cancelLabel={t('logs.clearCancel')}
           onConfirm={clearLog}
           onClose={() => setIsConfirming(false)}
         />

@@ -2,6 +2,7 @@ import BusFront from 'lucide-react-native/icons/bus-front';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useToast } from '../../components/feedback/ToastProvider';
+import { toBusOption } from '../../components/inputs/bus-option';
 import { ListRow } from '../../components/list-items/ListRow';
 import { OptionPickerSheet } from '../../components/sheets/OptionPickerSheet';
 import { selectCachedBuses } from '../../redux/selectors/card-cache-selectors';
@@ -45,11 +46,7 @@ export function BusOverrideRow(): ReactElement {
         ? t('more.busOverride.assignedBus', { number: assignedBus.number })
         : t('more.busOverride.noAssignedBus'),
     },
-    ...buses.map(({ id, number, routeName }) => ({
-      value: id,
-      label: t('common.busName', { number }),
-      description: routeName,
-    })),
+    ...buses.map(toBusOption),
   ];
 
   return (

@@ -1,9 +1,9 @@
+import Lock from 'lucide-react-native/icons/lock';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { ControlledTextField } from '../../components/inputs/ControlledTextField';
 import { FormScreen } from '../../components/query/FormScreen';
-import { OfflineBanner } from '../../components/sync/OfflineBanner';
 import { Typography } from '../../components/text/Typography';
 import { useFormSubmit } from '../../hooks/useFormSubmit';
 import { useStoreDispatch } from '../../redux/store/hooks';
@@ -37,13 +37,13 @@ export function PasswordChangeScreen(): ReactElement {
       submitLabel={t('more.password.save')}
       submission={submission}
     >
-      <OfflineBanner message={t('more.password.offline')} />
       <ControlledTextField
         isPassword
         control={control}
         name="currentPassword"
         rules={{ required: t('auth.passwordRequired') }}
         label={t('more.password.current')}
+        icon={Lock}
         autoComplete="current-password"
         enterKeyHint="next"
         submitBehavior="submit"
@@ -56,6 +56,7 @@ export function PasswordChangeScreen(): ReactElement {
         rules={{ ...NEW_PASSWORD_RULES, deps: 'repeatedPassword' }}
         label={t('more.password.new')}
         hint={t('more.password.hint', { minLength: MIN_PASSWORD_LENGTH })}
+        icon={Lock}
         autoComplete="new-password"
         enterKeyHint="next"
         submitBehavior="submit"
@@ -70,6 +71,7 @@ export function PasswordChangeScreen(): ReactElement {
             value === newPassword || t('more.password.mismatch'),
         }}
         label={t('more.password.repeated')}
+        icon={Lock}
         autoComplete="new-password"
         enterKeyHint="done"
         onSubmitEditing={submission.submitForm}

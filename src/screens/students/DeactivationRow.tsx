@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import UserX from 'lucide-react-native/icons/user-x';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -21,15 +20,8 @@ export function DeactivationRow({
   student,
 }: DeactivationRowProps): ReactElement {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const [updateStudent] = useUpdateStudentMutation();
   const [isConfirming, setIsConfirming] = useState(false);
-
-  function closeForm(): void {
-    if (navigation.isFocused()) {
-      navigation.goBack();
-    }
-  }
 
   return (
     <View style={styles.container}>
@@ -45,14 +37,15 @@ export function DeactivationRow({
       {isConfirming && (
         <MutationSheet
           isDestructive
+          shouldCloseScreen
           title={t('students.deactivate.title')}
           message={t('students.deactivate.message', student)}
           confirmLabel={t('students.deactivate.confirm')}
+          cancelLabel={t('students.deactivate.cancel')}
           successMessage={t('students.deactivate.saved')}
           sendMutation={() =>
             updateStudent({ studentId: student.id, active: false })
           }
-          onSuccess={closeForm}
           onClose={() => setIsConfirming(false)}
         >
           {student.location?.isOnBus && (

@@ -2,7 +2,6 @@ import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { FormScreen } from '../../components/query/FormScreen';
-import { OfflineBanner } from '../../components/sync/OfflineBanner';
 import { useFormSubmit } from '../../hooks/useFormSubmit';
 import {
   useUpdateStudentMutation,
@@ -24,16 +23,9 @@ export function EditStudentForm({
   const form = useForm<StudentValues>({
     defaultValues: { fullName, rosterRef, busId },
   });
-  const { dirtyFields } = form.formState;
   const submission = useFormSubmit(form, {
-    // Sending an untouched field would revert another admin's change to it.
-    sendValues: values =>
-      updateStudent({
-        studentId: student.id,
-        ...(dirtyFields.fullName && { fullName: values.fullName }),
-        ...(dirtyFields.rosterRef && { rosterRef: values.rosterRef }),
-        ...(dirtyFields.busId && { busId: values.busId }),
-      }),
+    sendValues: (_values, changedValues) =>
+      updateStudent({ ...changedValues, studentId: student.id }),
     errorFields: { roster_ref_taken: 'rosterRef', bus_inactive: 'busId' },
     getSuccessMessage: () => t('students.form.saved'),
   });
@@ -44,7 +36,6 @@ export function EditStudentForm({
       submitLabel={t('common.save')}
       submission={submission}
     >
-      <OfflineBanner message={t('students.form.offline')} />
       <StudentFields form={form} student={student} />
       {student.active && <DeactivationRow student={student} />}
     </FormScreen>

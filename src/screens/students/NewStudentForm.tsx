@@ -5,7 +5,6 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Banner } from '../../components/feedback/Banner';
 import { FormScreen } from '../../components/query/FormScreen';
-import { OfflineBanner } from '../../components/sync/OfflineBanner';
 import { useFormSubmit } from '../../hooks/useFormSubmit';
 import { useCreateStudentMutation } from '../../redux/api/students-api';
 import {
@@ -39,11 +38,10 @@ export function NewStudentForm(): ReactElement {
 
   return (
     <FormScreen
-      title={t('students.add')}
+      title={t('students.form.addTitle')}
       submitLabel={t('common.save')}
       submission={submission}
     >
-      <OfflineBanner message={t('students.form.offline')} />
       {hasNoActiveBus && (
         <Banner
           tone="info"

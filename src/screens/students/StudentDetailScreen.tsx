@@ -17,7 +17,7 @@ import { StudentSummary } from './StudentSummary';
 
 // The socket reports the scans of this phone's own bus only.
 const POLLING_INTERVAL_MS = 15_000;
-const SKELETON_HEIGHTS = [170, 136, 244];
+const SKELETON_HEIGHTS = [244];
 
 export function StudentDetailScreen({
   navigation,
@@ -50,9 +50,7 @@ export function StudentDetailScreen({
         />
       }
     >
-      {query.error && !query.data && (
-        <CachedStudentSummary studentId={studentId} />
-      )}
+      {!query.data && <CachedStudentSummary studentId={studentId} />}
       <QueryContent
         query={query}
         skeleton={<SkeletonCards heights={SKELETON_HEIGHTS} />}

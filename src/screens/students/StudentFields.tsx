@@ -4,6 +4,7 @@ import User from 'lucide-react-native/icons/user';
 import type { ReactElement } from 'react';
 import { useFormState, type UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { toBusOption } from '../../components/inputs/bus-option';
 import { ControlledSelectField } from '../../components/inputs/ControlledSelectField';
 import { ControlledTextField } from '../../components/inputs/ControlledTextField';
 import type { StudentDetail } from '../../redux/api/students-api';
@@ -32,11 +33,7 @@ function BusField({ form, student }: StudentFieldsProps): ReactElement {
   const isMoving = student?.active && dirtyFields.busId;
   const options = buses
     .filter(bus => bus.active || bus.id === student?.busId)
-    .map(({ id, number, routeName }) => ({
-      value: id,
-      label: t('common.busName', { number }),
-      description: routeName,
-    }));
+    .map(toBusOption);
 
   return (
     <ControlledSelectField
@@ -47,7 +44,6 @@ function BusField({ form, student }: StudentFieldsProps): ReactElement {
       icon={BusFront}
       placeholder={t('students.form.chooseBus')}
       hint={isMoving ? t('students.form.moveHint') : undefined}
-
       emptyMessage={t('students.form.noBuses')}
       options={options}
     />

@@ -1,14 +1,11 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 import { Badge } from '../../components/badges/Badge';
-import { Avatar } from '../../components/icons/Avatar';
-import { Typography } from '../../components/text/Typography';
+import { PersonHeader } from '../../components/headers/PersonHeader';
 import type { StudentDetail } from '../../redux/api/students-api';
 import { selectServiceDate } from '../../redux/selectors/session-selectors';
 import { useStoreSelector } from '../../redux/store/hooks';
 import type { ApiSchemas } from '../../services/api/api-types';
-import { SPACING } from '../../themes/geometry';
 import { formatRecentTime } from '../../utils/format-time';
 
 interface LocationBadgeProps {
@@ -44,19 +41,10 @@ export function StudentSummary({ student }: StudentSummaryProps): ReactElement {
     busNumber: bus.number,
   });
   return (
-    <View style={styles.summary}>
-      <Avatar name={student.fullName} size="large" />
-      <Typography role="heading" variant="title" isCentered>
-        {student.fullName}
-      </Typography>
-      <Typography tone="neutral" isCentered>
-        {[rosterLine, bus.routeName].filter(Boolean).join(', ')}
-      </Typography>
-      {student.location && <LocationBadge location={student.location} />}
-    </View>
+    <PersonHeader
+      name={student.fullName}
+      detail={[rosterLine, bus.routeName].filter(Boolean).join(', ')}
+      badges={student.location && <LocationBadge location={student.location} />}
+    />
   );
 }
-
-const styles = StyleSheet.create({
-  summary: { alignItems: 'center', gap: SPACING.tiny },
-});

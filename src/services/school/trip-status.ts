@@ -10,7 +10,7 @@ const TRIP_PHASES = [
   'ended',
 ] as const;
 
-export type TripPhase = (typeof TRIP_PHASES)[number];
+type TripPhase = (typeof TRIP_PHASES)[number];
 
 export interface BusListItem {
   key: string;
@@ -24,10 +24,7 @@ export interface BusSection {
   data: BusListItem[];
 }
 
-export function getTripPhase({
-  needsAttention,
-  counts,
-}: TripStatus): TripPhase {
+function getTripPhase({ needsAttention, counts }: TripStatus): TripPhase {
   if (needsAttention) {
     return 'needsAttention';
   }

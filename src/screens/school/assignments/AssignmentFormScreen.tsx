@@ -3,19 +3,18 @@ import User from 'lucide-react-native/icons/user';
 import type { ReactElement } from 'react';
 import { Controller, useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { toBusOption } from '../../../components/inputs/bus-option';
 import { ControlledSelectField } from '../../../components/inputs/ControlledSelectField';
 import { FormLoader } from '../../../components/query/FormLoader';
 import { FormScreen } from '../../../components/query/FormScreen';
-import type { PickerOption } from '../../../components/sheets/OptionPickerSheet';
 import { useFormSubmit } from '../../../hooks/useFormSubmit';
-import { i18n } from '../../../i18n/i18n';
 import type { RootScreenProps } from '../../../navigation/route-types';
 import { useCreateAssignmentMutation } from '../../../redux/api/assignments-api';
 import { useGetStaffQuery } from '../../../redux/api/staff-api';
 import { selectCachedBuses } from '../../../redux/selectors/card-cache-selectors';
 import { selectServiceDate } from '../../../redux/selectors/session-selectors';
 import { useStoreSelector } from '../../../redux/store/hooks';
-import type { ApiSchemas, Bus } from '../../../services/api/api-types';
+import type { ApiSchemas } from '../../../services/api/api-types';
 import type { StaffMember } from '../../../services/school/staff-members';
 import { useStaffDescription } from '../staff/useStaffDescription';
 import { AssignmentNotice } from './AssignmentNotice';
@@ -35,14 +34,6 @@ function toRequestBody({
     ...ids,
     startDate,
     endDate: duration === 'oneDay' ? startDate : null,
-  };
-}
-
-function toBusOption({ id, number, routeName }: Bus): PickerOption<string> {
-  return {
-    value: id,
-    label: i18n.t('common.busName', { number }),
-    description: routeName,
   };
 }
 

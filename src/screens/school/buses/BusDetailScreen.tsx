@@ -60,7 +60,7 @@ function BusDetail({ bus, statuses }: BusDetailProps): ReactElement {
           subtitle={
             bus.active
               ? t('dashboard.rosterSize', { count: rosterSize })
-              : t('buses.sections.inactive')
+              : t('common.outOfService')
           }
           leading={
             <IconDisc

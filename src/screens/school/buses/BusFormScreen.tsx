@@ -38,8 +38,8 @@ function BusForm({ bus }: BusFormProps): ReactElement {
     },
   });
   const submission = useFormSubmit(form, {
-    sendValues: values =>
-      bus ? updateBus({ ...values, id: bus.id }) : createBus(values),
+    sendValues: (values, changedValues) =>
+      bus ? updateBus({ ...changedValues, id: bus.id }) : createBus(values),
     errorFields: { bus_number_taken: 'number' },
     getSuccessMessage: ({ number }) =>
       t(bus ? 'buses.form.saved' : 'buses.form.added', { number }),

@@ -1,15 +1,13 @@
 import Pencil from 'lucide-react-native/icons/pencil';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 import { Badge } from '../../../components/badges/Badge';
 import { IconButton } from '../../../components/buttons/IconButton';
 import { Banner } from '../../../components/feedback/Banner';
+import { PersonHeader } from '../../../components/headers/PersonHeader';
 import { StackHeader } from '../../../components/headers/StackHeader';
-import { Avatar } from '../../../components/icons/Avatar';
 import { ScrollScreen } from '../../../components/layout/ScrollScreen';
 import { QueryContent } from '../../../components/query/QueryContent';
-import { Typography } from '../../../components/text/Typography';
 import type { RootScreenProps } from '../../../navigation/route-types';
 import { useGetStaffQuery } from '../../../redux/api/staff-api';
 import {
@@ -19,7 +17,6 @@ import {
 import { useStoreDispatch, useStoreSelector } from '../../../redux/store/hooks';
 import { refreshAllData } from '../../../redux/thunks/refresh-thunks';
 import type { StaffMember } from '../../../services/school/staff-members';
-import { SPACING } from '../../../themes/geometry';
 import { AssignmentList } from '../assignments/AssignmentList';
 import { AccessActions } from './AccessActions';
 
@@ -47,24 +44,19 @@ function StaffDetail({ member, canManage }: StaffDetailProps): ReactElement {
   const { id, displayName, email, role, active } = member;
   return (
     <>
-      <View style={styles.identity}>
-        <Avatar name={displayName} size="large" />
-        <View style={styles.texts}>
-          <Typography isCentered role="heading" variant="title">
-            {displayName}
-          </Typography>
-          <Typography isCentered selectable tone="neutral">
-            {email}
-          </Typography>
-        </View>
-        <View style={styles.badges}>
-          <Badge
-            tone={active ? 'success' : 'neutral'}
-            label={t(`common.roles.${role}`)}
-          />
-          {!active && <Badge tone="danger" label={t('staff.disabled')} />}
-        </View>
-      </View>
+      <PersonHeader
+        name={displayName}
+        detail={email}
+        badges={
+          <>
+            <Badge
+              tone={active ? 'success' : 'neutral'}
+              label={t(`common.roles.${role}`)}
+            />
+            {!active && <Badge tone="danger" label={t('staff.disabled')} />}
+          </>
+        }
+      />
       {active && (
         <AssignmentList
           owner={{ staffId: id }}
@@ -118,9 +110,3 @@ export function StaffDetailScreen({
     </ScrollScreen>
   );
 }
-
-const styles = StyleSheet.create({
-  identity: { alignItems: 'center', gap: SPACING.small },
-  texts: { alignSelf: 'stretch', gap: 2 },
-  badges: { flexDirection: 'row', gap: SPACING.small },
-});

@@ -82,10 +82,10 @@ function StaffForm({ member, canDemote = true }: StaffFormProps): ReactElement {
     },
   });
   const submission = useFormSubmit(form, {
-    sendValues: ({ password, ...details }) =>
+    sendValues: (values, changedValues) =>
       member
-        ? updateStaff({ ...details, id: member.id })
-        : createStaff({ ...details, password }),
+        ? updateStaff({ ...changedValues, id: member.id })
+        : createStaff(values),
     errorFields: { email_taken: 'email' },
     getSuccessMessage: ({ displayName }) =>
       member
