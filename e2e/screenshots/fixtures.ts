@@ -1,10 +1,11 @@
 import { mkdir, writeFile } from 'node:fs/promises';
 import path from 'node:path';
-import type { Page } from '@playwright/test';
+import { expect, type Page } from '@playwright/test';
 import { PROJECT_DIRECTORY } from '../../dev/scripts/paths';
 import { test as baseTest } from '../support/fixtures';
+import { findScreenViolations } from './screen-violations';
 
-export { expect } from '@playwright/test';
+export { expect };
 
 const MAX_CAPTURE_COUNT = 8;
 
@@ -23,7 +24,10 @@ async function takeStableScreenshot(page: Page): Promise<Buffer> {
 }
 
 export const test = baseTest.extend<{
-  /** Writes the screen of `phone` to `screenshots/<project>/<name>.png`. */
+  /**
+   * Writes the screen of `phone` to `screenshots/<project>/<name>.png`, and
+   * fails the test for each result of `findScreenViolations`.
+   */
   captureScreen: (name: string) => Promise<void>;
 }>({
   captureScreen: async ({ phone }, provide, { project }) => {
@@ -32,6 +36,8 @@ export const test = baseTest.extend<{
     await provide(async name => {
       const image = await takeStableScreenshot(phone.page);
       await writeFile(path.join(directory, `${name}.png`), image);
+      const violations = await phone.page.evaluate(findScreenViolations);
+      expect.soft(violations, `violations in ${name}`).toEqual([]);
     });
   },
 });
