@@ -44,7 +44,7 @@ async def list_assignments(
 ) -> list[Assignment]:
     """Return the current and future assignments, oldest first."""
     statement = _SELECT_ASSIGNMENTS.options(joinedload(Assignment.bus)).where(
-        Assignment.ended_at.is_(None), Assignment.ends_on_or_after(today)
+        Assignment.is_current_or_future(today)
     )
     if bus_id is not None:
         statement = statement.where(Assignment.bus_id == bus_id)

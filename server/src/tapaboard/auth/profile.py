@@ -17,8 +17,7 @@ async def load_profile(session: AsyncSession, *, staff_id: UUID, today: date) ->
     rows = await session.scalars(
         select(Assignment)
         .options(joinedload(Assignment.bus))
-        .where(Assignment.staff_id == staff_id, Assignment.ended_at.is_(None))
-        .where(Assignment.ends_on_or_after(today))
+        .where(Assignment.staff_id == staff_id, Assignment.is_current_or_future(today))
         .order_by(Assignment.created_at.desc())
     )
     assignments = [ProfileAssignment.model_validate(row) for row in rows]

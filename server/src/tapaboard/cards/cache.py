@@ -7,14 +7,22 @@ from hashlib import sha256
 from typing import Self
 
 from fastapi.concurrency import run_in_threadpool
+from sqlalchemy import bindparam, exists, select
 
-from tapaboard.assignments.service import list_assignments
 from tapaboard.auth.sessions import Caller
 from tapaboard.cards.cache_query import SELECT_CACHE_JSON
 from tapaboard.cards.schemas import CardsCache
 from tapaboard.clock import SchoolClock
 from tapaboard.database import Database
 from tapaboard.middleware import GZIP_LEVEL
+from tapaboard.models import Assignment
+
+_HAS_ASSIGNMENT = select(
+    exists().where(
+        Assignment.staff_id == bindparam("staff_id"),
+        Assignment.is_current_or_future(bindparam("today")),
+    )
+)
 
 
 @dataclass(frozen=True)
@@ -61,9 +69,9 @@ class CardCacheLoader:
             return self._snapshot
 
     async def _has_assignment(self, caller: Caller) -> bool:
-        today = self._clock.get_today()
-        async with self._database.open_session() as session:
-            return bool(await list_assignments(session, today=today, staff_id=caller.id))
+        parameters = {"staff_id": caller.id, "today": self._clock.get_today()}
+        async with self._database.open_autocommit_connection() as connection:
+            return bool(await connection.scalar(_HAS_ASSIGNMENT, parameters))
 
     async def _query_snapshot(self) -> CacheSnapshot:
         async with self._database.open_autocommit_connection() as connection:

@@ -1,7 +1,7 @@
 from datetime import date, datetime
 from uuid import UUID
 
-from sqlalchemy import CheckConstraint, ForeignKey
+from sqlalchemy import CheckConstraint, ColumnElement, ForeignKey, SQLColumnExpression, and_
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from tapaboard.models.base import Base, InsertionTime, UuidPrimaryKey
@@ -42,3 +42,7 @@ class Assignment(DateRangeMixin, Base):
     def applies_on_date(self, service_date: date, *, today: date) -> bool:
         """Ending an assignment takes effect today and leaves earlier dates as they were."""
         return self.includes_date(service_date) and (self.ended_at is None or service_date < today)
+
+    @classmethod
+    def is_current_or_future(cls, today: date | SQLColumnExpression[date]) -> ColumnElement[bool]:
+        return and_(cls.ended_at.is_(None), cls.ends_on_or_after(today))
