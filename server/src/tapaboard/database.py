@@ -31,8 +31,9 @@ class Database:
                 "dsn": url,
                 "timeout": CONNECTION_TIMEOUT_SECONDS,
                 "server_settings": {
-                    # JIT compilation takes longer than any of this server's queries.
+                    # Compiling a query or starting its workers takes longer than it saves.
                     "jit": "off",
+                    "max_parallel_workers_per_gather": "0",
                     # The format of a date in an exported file.
                     "DateStyle": "ISO",
                 },

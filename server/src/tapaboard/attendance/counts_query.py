@@ -3,7 +3,12 @@
 from sqlalchemy import ColumnElement, FromClause, and_, bindparam, func, or_, select, true
 from sqlalchemy.dialects.postgresql import distinct_on
 
-from tapaboard.attendance.roster import ROSTER_BOARDS, select_roster_size
+from tapaboard.attendance.roster import (
+    ROSTER_BOARDS,
+    SELECT_ACCEPTED_BOARDS,
+    join_rosters,
+    select_roster_size,
+)
 from tapaboard.enums import ScanAction
 from tapaboard.json_table import build_json_table
 from tapaboard.models import Scan, TripCompletion
@@ -68,16 +73,18 @@ SELECT_COUNTS = _SELECT_COUNTS_WITHOUT_BOARDED.add_columns(
 )
 
 # For a whole school, one pass over the date's Boards is faster than a lookup per student.
-_trip_columns = (ROSTER_BOARDS.c.bus_id, ROSTER_BOARDS.c.service_date, ROSTER_BOARDS.c.trip)
-_school_boards = (
-    select(*_trip_columns, func.count().label("boarded"))
-    .where(
-        ROSTER_BOARDS.c.scanned_bus_id.in_(bindparam("all_bus_ids")),
-        ROSTER_BOARDS.c.service_date == bindparam("service_date"),
+_date_boards = join_rosters(
+    SELECT_ACCEPTED_BOARDS.where(
+        Scan.bus_id.in_(bindparam("all_bus_ids")), Scan.service_date == bindparam("service_date")
     )
-    .group_by(*_trip_columns)
-    .subquery("school_boards")
+    .cte("boards")
+    .prefix_with("MATERIALIZED")
+)
+_board_counts = (
+    select(_date_boards, func.count().label("boarded"))
+    .group_by(*_date_boards.c)
+    .subquery("board_counts")
 )
 SELECT_SCHOOL_COUNTS = _SELECT_COUNTS_WITHOUT_BOARDED.add_columns(
-    func.coalesce(_school_boards.c.boarded, 0).label("boarded")
-).outerjoin(_school_boards, _match_trip(_school_boards))
+    func.coalesce(_board_counts.c.boarded, 0).label("boarded")
+).outerjoin(_board_counts, _match_trip(_board_counts))

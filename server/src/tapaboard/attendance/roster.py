@@ -3,17 +3,26 @@
 from datetime import date
 from uuid import UUID
 
-from sqlalchemy import ScalarSelect, SQLColumnExpression, func, select
+from sqlalchemy import FromClause, ScalarSelect, SQLColumnExpression, Subquery, func, select
 
 from tapaboard.models import BusMembership, Scan
 
-# One row per accepted Board, under the student's own bus on that date, whichever bus scanned it.
-ROSTER_BOARDS = (
-    select(BusMembership.bus_id, Scan.service_date, Scan.trip, Scan.bus_id.label("scanned_bus_id"))
-    .join(Scan, Scan.student_id == BusMembership.student_id)
-    .where(BusMembership.covers_date(Scan.service_date), Scan.is_accepted_board())
-    .subquery("roster_boards")
+SELECT_ACCEPTED_BOARDS = select(Scan.student_id, Scan.service_date, Scan.trip).where(
+    Scan.is_accepted_board()
 )
+
+
+def join_rosters(boards: FromClause) -> Subquery:
+    """List each of `boards` under its student's own bus on that date, whichever bus scanned it."""
+    return (
+        select(BusMembership.bus_id, boards.c.service_date, boards.c.trip)
+        .join(boards, boards.c.student_id == BusMembership.student_id)
+        .where(BusMembership.covers_date(boards.c.service_date))
+        .subquery("roster_boards")
+    )
+
+
+ROSTER_BOARDS = join_rosters(SELECT_ACCEPTED_BOARDS.subquery("boards"))
 
 
 def select_roster_size(

@@ -10,7 +10,7 @@ from tapaboard.auth.dependencies import require_admin
 from tapaboard.buses import queries, service
 from tapaboard.buses.schemas import BusCreate, BusList, BusTripStatusList, BusUpdate
 from tapaboard.buses.status import list_trip_statuses
-from tapaboard.dependencies import ClockDep, PublisherDep, SessionDep
+from tapaboard.dependencies import ClockDep, PublisherDep, ResourcesDep, SessionDep
 from tapaboard.fields import BoundedDate
 from tapaboard.schemas import Bus
 
@@ -25,7 +25,7 @@ async def list_buses(session: SessionDep) -> BusList:
 
 @router.get("/status")
 async def list_bus_statuses(
-    session: SessionDep,
+    resources: ResourcesDep,
     clock: ClockDep,
     service_date: Annotated[BoundedDate | None, Query(alias="date")] = None,
 ) -> BusTripStatusList:
@@ -34,7 +34,7 @@ async def list_bus_statuses(
     A trip needs attention when students are on the bus and its last scan is 30 minutes old.
     """
     statuses = await list_trip_statuses(
-        session, clock=clock, service_date=service_date or clock.get_today()
+        resources.database, clock=clock, service_date=service_date or clock.get_today()
     )
     return BusTripStatusList(items=statuses)
 

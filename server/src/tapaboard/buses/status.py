@@ -1,5 +1,6 @@
 """The state of every trip of a date, for the admin's Buses screen and Dashboard alert."""
 
+import asyncio
 from collections import defaultdict
 from collections.abc import Mapping, Sequence
 from datetime import date, timedelta
@@ -19,6 +20,7 @@ from tapaboard.attendance.counts import (
 from tapaboard.buses.queries import list_buses
 from tapaboard.buses.schemas import BusAttendant, BusTripStatus
 from tapaboard.clock import SchoolClock
+from tapaboard.database import Database
 from tapaboard.enums import ScanAction
 from tapaboard.models import Scan
 from tapaboard.schemas import Bus
@@ -27,25 +29,37 @@ ATTENTION_THRESHOLD = timedelta(minutes=30)
 
 
 async def list_trip_statuses(
-    session: AsyncSession, *, clock: SchoolClock, service_date: date
+    database: Database, *, clock: SchoolClock, service_date: date
 ) -> list[BusTripStatus]:
     """Return the trips that need attention first, then the previous day's, then by bus number."""
-    buses = {bus.id: bus for bus in await list_buses(session)}
-    previous_keys = await _list_unfinished_trips(
-        session, bus_ids=list(buses), service_date=service_date - timedelta(days=1)
+    async with database.open_session() as session:
+        buses = {bus.id: bus for bus in await list_buses(session)}
+    previous_statuses, statuses = await asyncio.gather(
+        _list_occupied_statuses(database, clock, buses, service_date - timedelta(days=1)),
+        _list_current_statuses(database, clock, buses, service_date),
     )
-    previous_counts = await count_trips(session, clock=clock, keys=previous_keys)
-    counts = await count_school_trips(
-        session, clock=clock, all_bus_ids=list(buses), service_date=service_date
-    )
-    today = clock.get_today()
-    previous_statuses = await _build_statuses(session, previous_counts, buses=buses, today=today)
-    statuses = await _build_statuses(session, counts, buses=buses, today=today)
-    listed_statuses = [
-        *(status for status in previous_statuses if status.counts.on_bus_count),
-        *(status for status in statuses if status.bus.active or status.counts.on_bus_count),
-    ]
-    return sorted(listed_statuses, key=lambda status: not status.needs_attention)
+    return sorted([*previous_statuses, *statuses], key=lambda status: not status.needs_attention)
+
+
+async def _list_current_statuses(
+    database: Database, clock: SchoolClock, buses: Mapping[UUID, Bus], service_date: date
+) -> list[BusTripStatus]:
+    async with database.open_session() as session:
+        counts = await count_school_trips(
+            session, clock=clock, all_bus_ids=list(buses), service_date=service_date
+        )
+        statuses = await _build_statuses(session, counts, buses=buses, today=clock.get_today())
+    return [status for status in statuses if status.bus.active or status.counts.on_bus_count]
+
+
+async def _list_occupied_statuses(
+    database: Database, clock: SchoolClock, buses: Mapping[UUID, Bus], service_date: date
+) -> list[BusTripStatus]:
+    async with database.open_session() as session:
+        keys = await _list_unfinished_trips(session, bus_ids=list(buses), service_date=service_date)
+        counts = await count_trips(session, clock=clock, keys=keys)
+        statuses = await _build_statuses(session, counts, buses=buses, today=clock.get_today())
+    return [status for status in statuses if status.counts.on_bus_count]
 
 
 async def _list_unfinished_trips(

@@ -1,7 +1,7 @@
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import CheckConstraint, ForeignKey, Index, text
+from sqlalchemy import CheckConstraint, Computed, ForeignKey, Index, text
 from sqlalchemy.dialects.postgresql import ExcludeConstraint
 from sqlalchemy.orm import Mapped, mapped_column
 
@@ -19,6 +19,10 @@ class Student(Base):
     full_name: Mapped[str]
     bus_id: Mapped[UUID] = mapped_column(ForeignKey("buses.id"), index=True)
     active: Mapped[bool] = mapped_column(default=True)
+    # fold_text removes case and accents. The tab makes a name sort before its longer forms.
+    search_text: Mapped[str] = mapped_column(
+        Computed("fold_text(full_name || chr(9) || roster_ref)", persisted=True)
+    )
 
 
 class BusMembership(DateRangeMixin, Base):
@@ -33,11 +37,13 @@ class BusMembership(DateRangeMixin, Base):
             (text("daterange(start_date, end_date, '[]')"), "&&"),
             name="ex_bus_memberships_overlap",
         ),
+        # Lets the counts read a roster with an index-only scan.
+        Index(None, "bus_id", postgresql_include=["student_id", "start_date", "end_date"]),
     )
 
     id: Mapped[UuidPrimaryKey]
     student_id: Mapped[UUID] = mapped_column(ForeignKey("students.id"), index=True)
-    bus_id: Mapped[UUID] = mapped_column(ForeignKey("buses.id"), index=True)
+    bus_id: Mapped[UUID] = mapped_column(ForeignKey("buses.id"))
 
 
 class InactivePeriod(Base):

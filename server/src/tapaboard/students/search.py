@@ -1,6 +1,6 @@
 """Student search by name or roster number."""
 
-from sqlalchemy import ColumnElement, SQLColumnExpression, Text, func, literal_column, select
+from sqlalchemy import ColumnElement, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from tapaboard.cards.queries import HELD_CARDS
@@ -27,7 +27,7 @@ async def search_students(
         .order_by(
             func.lower(Student.roster_ref) != search.q.lower(),
             # Folded names need no locale rules, and byte order is faster.
-            _fold_text(Student.full_name).collate("C"),
+            Student.search_text.collate("C"),
             Student.roster_ref,
         )
         .limit(search.limit)
@@ -41,11 +41,5 @@ async def search_students(
 
 def _match_word(word: str) -> ColumnElement[bool]:
     # The subquery folds the word once, not once for each student.
-    folded_word = select(_fold_text(word)).scalar_subquery()
     # Unlike LIKE, strpos gives no character a special meaning.
-    return func.strpos(_fold_text(Student.full_name + " " + Student.roster_ref), folded_word) > 0
-
-
-def _fold_text(text: SQLColumnExpression[str] | str) -> ColumnElement[str]:
-    # Without the dictionary's name, unaccent looks it up again for each row.
-    return func.lower(func.unaccent(literal_column("'unaccent'"), text), type_=Text)
+    return func.strpos(Student.search_text, select(func.fold_text(word)).scalar_subquery()) > 0
