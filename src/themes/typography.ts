@@ -41,3 +41,14 @@ export type TextVariant = keyof typeof TEXT_STYLES;
 
 /** Font scale limit of text inside a shape that cannot grow. */
 export const FIXED_SHAPE_FONT_SCALE = 1.2;
+
+/** Font scale limit of a screen's pinned header, and of the toast that covers it. */
+export const HEADER_FONT_SCALE = 1.3;
+
+/** Large text grows less than body text, so that its words still fit a line. */
+export const MAX_FONT_SCALES: Partial<Record<TextVariant, number>> = {
+  display: 1.25,
+  title: 1.5,
+  heading: 1.8,
+  monoLarge: 1.4,
+};

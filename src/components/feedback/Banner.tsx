@@ -4,7 +4,13 @@ import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Info from 'lucide-react-native/icons/info';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useEffect, type ReactElement } from 'react';
-import { AccessibilityInfo, Platform, StyleSheet, View } from 'react-native';
+import {
+  AccessibilityInfo,
+  Platform,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+} from 'react-native';
 import { RADII, SIZES, SPACING } from '../../themes/geometry';
 import type { FillName, Tone } from '../../themes/theme';
 import { useTheme } from '../../themes/ThemeProvider';
@@ -12,6 +18,8 @@ import { FONT_FAMILIES } from '../../themes/typography';
 import { Button } from '../buttons/Button';
 import type { LabelledAction } from '../buttons/labelled-action';
 import { Typography } from '../text/Typography';
+
+const MIN_CONTENT_WIDTH = 150;
 
 const TONE_DEFAULTS: Record<Tone, { icon: LucideIcon; actionFill: FillName }> =
   {
@@ -36,6 +44,7 @@ export function Banner({
   action,
 }: BannerProps): ReactElement {
   const { tones, fills } = useTheme();
+  const { fontScale } = useWindowDimensions();
 
   useEffect(() => {
     // iOS has no live regions.
@@ -46,7 +55,9 @@ export function Banner({
 
   return (
     <View style={[styles.banner, { backgroundColor: tones[tone].background }]}>
-      <View style={styles.content}>
+      <View
+        style={[styles.content, { flexBasis: MIN_CONTENT_WIDTH * fontScale }]}
+      >
         <Icon size={SIZES.icon} color={tones[tone].foreground} />
         <Typography
           role="alert"
@@ -86,7 +97,7 @@ const styles = StyleSheet.create({
   action: { flexGrow: 1 },
   content: {
     flexGrow: 1000,
-    flexBasis: 150,
+    flexShrink: 1,
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACING.gap,

@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SIZES, SPACING } from '../../themes/geometry';
+import { HEADER_FONT_SCALE } from '../../themes/typography';
 import { Typography } from '../text/Typography';
 
 interface LargeTitleHeaderProps {
@@ -25,11 +26,17 @@ export function LargeTitleHeader({
           role="heading"
           variant={subtitle ? 'heading' : 'title'}
           numberOfLines={1}
+          maxFontSizeMultiplier={HEADER_FONT_SCALE}
         >
           {title}
         </Typography>
         {subtitle ? (
-          <Typography variant="caption" tone="neutral" numberOfLines={1}>
+          <Typography
+            variant="caption"
+            tone="neutral"
+            numberOfLines={1}
+            maxFontSizeMultiplier={HEADER_FONT_SCALE}
+          >
             {subtitle}
           </Typography>
         ) : null}

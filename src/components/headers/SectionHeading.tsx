@@ -19,7 +19,7 @@ export function SectionHeading({
   style,
 }: SectionHeadingProps): ReactElement {
   return (
-    <View style={[styles.heading, action && styles.withAction, style]}>
+    <View style={[styles.heading, style]}>
       <Typography role="heading" variant="labelStrong" style={styles.title}>
         {title}
       </Typography>
@@ -28,7 +28,11 @@ export function SectionHeading({
           {detail}
         </Typography>
       ) : null}
-      {action && <LinkButton {...action} />}
+      {action && (
+        <View style={styles.action}>
+          <LinkButton {...action} />
+        </View>
+      )}
     </View>
   );
 }
@@ -37,10 +41,12 @@ const styles = StyleSheet.create({
   heading: {
     minHeight: 28,
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
-    gap: SPACING.gap,
+    alignContent: 'center',
+    columnGap: SPACING.gap,
   },
   // The action's touch target extends into the gaps around the heading.
-  withAction: { marginVertical: -10 },
-  title: { flex: 1 },
+  action: { marginVertical: -10 },
+  title: { flexGrow: 1, flexShrink: 1 },
 });

@@ -4,6 +4,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { SIZES, SPACING } from '../../themes/geometry';
+import { HEADER_FONT_SCALE } from '../../themes/typography';
 import { IconButton } from '../buttons/IconButton';
 import { Typography } from '../text/Typography';
 
@@ -30,6 +31,7 @@ export function StackHeader({
         role="heading"
         variant="heading"
         numberOfLines={1}
+        maxFontSizeMultiplier={HEADER_FONT_SCALE}
         style={styles.title}
       >
         {title}

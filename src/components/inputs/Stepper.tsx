@@ -60,5 +60,5 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     marginHorizontal: -SPACING.tiny,
   },
-  value: { minWidth: 36 },
+  value: { minWidth: 36, paddingHorizontal: SPACING.tiny },
 });

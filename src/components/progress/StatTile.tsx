@@ -58,6 +58,7 @@ export function StatTile({
         tone="neutral"
         numberOfLines={1}
         adjustsFontSizeToFit
+        maxFontSizeMultiplier={FIXED_SHAPE_FONT_SCALE}
       >
         {label}
       </Typography>

@@ -2,7 +2,11 @@ import type { ReactElement } from 'react';
 import { StyleSheet, Text, type TextProps } from 'react-native';
 import type { Tone } from '../../themes/theme';
 import { useTheme } from '../../themes/ThemeProvider';
-import { TEXT_STYLES, type TextVariant } from '../../themes/typography';
+import {
+  MAX_FONT_SCALES,
+  TEXT_STYLES,
+  type TextVariant,
+} from '../../themes/typography';
 
 interface TypographyProps extends TextProps {
   variant?: TextVariant;
@@ -24,6 +28,7 @@ export function Typography({
   const toneColor = tone ? tones[tone].foreground : colors.text;
   return (
     <Text
+      maxFontSizeMultiplier={MAX_FONT_SCALES[variant]}
       {...textProps}
       style={[
         TEXT_STYLES[variant],

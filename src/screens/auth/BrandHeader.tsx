@@ -27,7 +27,7 @@ export function BrandHeader(): ReactElement {
           strokeWidth={1.75}
         />
       </Disc>
-      <Typography role="heading" variant="display" maxFontSizeMultiplier={1.5}>
+      <Typography role="heading" variant="display">
         {t('common.appName')}
       </Typography>
       <Typography isCentered tone="neutral">

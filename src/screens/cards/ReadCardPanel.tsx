@@ -32,7 +32,7 @@ export function ReadCardPanel({
       >
         {t('cards.cardRead')}
       </Typography>
-      <Typography variant="monoLarge" isCentered>
+      <Typography variant="monoLarge" isCentered style={styles.uid}>
         {uid}
       </Typography>
       <LinkButton label={t('cards.register.readAnother')} onPress={onDiscard} />
@@ -50,4 +50,5 @@ const styles = StyleSheet.create({
     borderRadius: RADII.sheet,
   },
   title: { paddingTop: SPACING.small },
+  uid: { alignSelf: 'stretch' },
 });

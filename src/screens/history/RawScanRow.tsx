@@ -1,6 +1,6 @@
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Badge } from '../../components/badges/Badge';
 import { Typography } from '../../components/text/Typography';
 import { getErrorMessage } from '../../i18n/error-text';
@@ -8,8 +8,10 @@ import { i18n } from '../../i18n/i18n';
 import type { RawScan } from '../../services/history/raw-scans';
 import { SPACING } from '../../themes/geometry';
 import type { Tone } from '../../themes/theme';
-import { FIXED_SHAPE_FONT_SCALE } from '../../themes/typography';
 import { formatTimeWithSeconds } from '../../utils/format-time';
+
+// With less width than this at the font scale, the time takes a line of its own.
+const MIN_CONTENT_WIDTH = 150;
 
 const SYNC_STATE_TONES: Record<RawScan['syncState'], Tone> = {
   sent: 'success',
@@ -56,19 +58,17 @@ export const RawScanRow = memo(function RawScanRowView({
   scan,
 }: RawScanRowProps): ReactElement {
   const { t } = useTranslation();
+  const { fontScale } = useWindowDimensions();
   const note = getScanNote(scan);
 
   return (
     <View accessible role="listitem" style={styles.row}>
-      <Typography
-        variant="monoCaption"
-        tone="neutral"
-        maxFontSizeMultiplier={FIXED_SHAPE_FONT_SCALE}
-        style={styles.time}
-      >
+      <Typography variant="monoCaption" tone="neutral" style={styles.time}>
         {formatTimeWithSeconds(scan.occurredAt)}
       </Typography>
-      <View style={styles.content}>
+      <View
+        style={[styles.content, { flexBasis: MIN_CONTENT_WIDTH * fontScale }]}
+      >
         <Typography
           variant="label"
           tone={scan.isVoided ? 'neutral' : undefined}
@@ -106,12 +106,13 @@ export const RawScanRow = memo(function RawScanRowView({
 const styles = StyleSheet.create({
   row: {
     flexDirection: 'row',
-    gap: SPACING.gap,
+    flexWrap: 'wrap',
+    columnGap: SPACING.gap,
     paddingHorizontal: SPACING.gutter,
     paddingVertical: 10,
   },
   time: { marginTop: 3 },
-  content: { flex: 1 },
+  content: { flexGrow: 1, flexShrink: 1 },
   details: {
     flexDirection: 'row',
     flexWrap: 'wrap',

@@ -48,7 +48,7 @@ export function TripSummary({
           {getBoardedText(status.counts)}
         </Typography>
         {status.counts.completedAt === null && (
-          <Typography variant="caption" tone="neutral">
+          <Typography variant="caption" tone="neutral" style={styles.lastScan}>
             {getLastScanText(status, today)}
           </Typography>
         )}
@@ -68,4 +68,5 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     columnGap: SPACING.gap,
   },
+  lastScan: { flexShrink: 1 },
 });
