@@ -17,6 +17,7 @@ interface DiscardConfirmation {
 /** Asks before the screen is removed while `hasUnsavedInput` is true. */
 export function useDiscardConfirmation(
   hasUnsavedInput: boolean,
+  { isSaving }: { isSaving: boolean },
 ): DiscardConfirmation {
   const { t } = useTranslation();
   const navigation = useNavigation();
@@ -33,6 +34,8 @@ export function useDiscardConfirmation(
     }
   });
 
+  const textKey = isSaving ? 'common.pendingSave' : 'common.unsavedInput';
+
   return {
     allowRemoval: () => {
       isRemovalAllowed.current = true;
@@ -40,10 +43,10 @@ export function useDiscardConfirmation(
     discardSheet: blockedAction && (
       <ConfirmationSheet
         isDestructive
-        title={t('common.unsavedInput.title')}
-        message={t('common.unsavedInput.message')}
-        confirmLabel={t('common.unsavedInput.discard')}
-        cancelLabel={t('common.unsavedInput.keepEditing')}
+        title={t(`${textKey}.title`)}
+        message={t(`${textKey}.message`)}
+        confirmLabel={t(`${textKey}.confirm`)}
+        cancelLabel={t(`${textKey}.cancel`)}
         onConfirm={() => {
           setBlockedAction(null);
           navigation.dispatch(blockedAction);

@@ -45,7 +45,12 @@ export function useFormSubmit<Values extends FieldValues, Data>(
   const navigation = useNavigation();
   const showToast = useToast();
   const { isDirty, dirtyFields, errors } = form.formState;
-  const { discardSheet, allowRemoval } = useDiscardConfirmation(isDirty);
+  const { runAction, isRunning } = useAsyncAction(
+    form.handleSubmit(saveValues),
+  );
+  const { discardSheet, allowRemoval } = useDiscardConfirmation(isDirty, {
+    isSaving: isRunning,
+  });
   const { navigateAfterSave = () => navigation.goBack() } = options;
 
   function showError(error: { code?: string }): void {
@@ -85,10 +90,6 @@ export function useFormSubmit<Values extends FieldValues, Data>(
       navigateAfterSave(data);
     }
   }
-
-  const { runAction, isRunning } = useAsyncAction(
-    form.handleSubmit(saveValues),
-  );
 
   return {
     submitForm: runAction,

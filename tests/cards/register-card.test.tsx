@@ -141,7 +141,7 @@ test('a save that fails after the screen was closed is reported', async () => {
   phone.server.overrideRoute('POST /cards', withholdResponse);
   await saveCard(phone, FIRST_UID);
   await pressButton('Back');
-  await pressButton('Discard changes');
+  await pressButton('Leave');
   await advanceTime(REQUEST_TIMEOUT_MS);
 
   expect(screen.getByText(/^No connection/)).toBeOnTheScreen();

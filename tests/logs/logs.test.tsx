@@ -62,6 +62,15 @@ test('Clear empties the log after a confirmation', async () => {
   expect(screen.getByText('No events yet')).toBeOnTheScreen();
 });
 
+test('a double press on Clear leaves its confirmation open', async () => {
+  await openLogsAfterScan();
+  await pressButton('Clear');
+
+  await pressButton('Close');
+
+  expect(screen.getByText('Clear the debug log?')).toBeOnTheScreen();
+});
+
 test('cancelling Clear keeps the log', async () => {
   await openLogsAfterScan();
   await pressButton('Clear');

@@ -125,7 +125,7 @@ test('reports a save that fails after the form was closed', async () => {
   await fillNewBus(withholdResponse);
   await pressButton('Save');
   await pressButton('Back');
-  await pressButton('Discard changes');
+  await pressButton('Leave');
 
   await advanceTime(REQUEST_TIMEOUT_MS);
 

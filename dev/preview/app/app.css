@@ -27,6 +27,11 @@ input:focus {
   }
 }
 
+/* As on a phone, a drag or a double press selects no text. */
+body {
+  user-select: none;
+}
+
 .date-dialog {
   width: 240px;
   padding: 20px;

@@ -1,4 +1,4 @@
-import { useState, type ReactElement, type ReactNode } from 'react';
+import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   Animated,
@@ -18,6 +18,7 @@ import { Typography } from '../text/Typography';
 import { SheetHandle } from './SheetHandle';
 
 const SLIDE_DURATION_MS = 260;
+const DOUBLE_PRESS_INTERVAL_MS = 400;
 const SHEET_PADDING = 20;
 
 interface BottomSheetProps {
@@ -27,6 +28,19 @@ interface BottomSheetProps {
   /** Set when `children` is a virtualized list, which scrolls by itself. */
   hasOwnScrollView?: boolean;
   children: ReactNode;
+}
+
+/** True while a press can still be the second of a double press that opened the sheet. */
+function useIsOpening(): boolean {
+  const [isOpening, setIsOpening] = useState(true);
+  useEffect(() => {
+    const timeoutId = setTimeout(
+      () => setIsOpening(false),
+      DOUBLE_PRESS_INTERVAL_MS,
+    );
+    return () => clearTimeout(timeoutId);
+  }, []);
+  return isOpening;
 }
 
 /** The sheet is open while it is mounted. */
@@ -49,6 +63,7 @@ export function BottomSheet({
     outputRange: [windowHeight, 0],
   });
   const [dragOffset] = useState(() => new Animated.Value(0));
+  const isOpening = useIsOpening();
   const heading = (
     <Typography role="heading" variant="title">
       {title}
@@ -77,6 +92,7 @@ export function BottomSheet({
         <Pressable
           role="button"
           aria-label={t('common.close')}
+          disabled={isOpening}
           onPress={onClose}
           style={[
             styles.dismissArea,

@@ -41,8 +41,15 @@ export const common = {
   unsavedInput: {
     title: 'Discard your changes?',
     message: 'What you entered has not been saved.',
-    discard: 'Discard changes',
-    keepEditing: 'Keep editing',
+    confirm: 'Discard changes',
+    cancel: 'Keep editing',
+  },
+  pendingSave: {
+    title: 'Still saving',
+    message:
+      'Saving continues if you leave. If it fails, what you entered is lost.',
+    confirm: 'Leave',
+    cancel: 'Keep waiting',
   },
   crash: {
     title: 'Something went wrong',

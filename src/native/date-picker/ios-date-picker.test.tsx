@@ -1,5 +1,5 @@
 import DateTimePicker from '@react-native-community/datetimepicker';
-import { fireEvent, render, screen } from '@testing-library/react-native';
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import '../../i18n/i18n';
 import { IosDatePicker } from './ios-date-picker';
@@ -45,7 +45,9 @@ it('reports only the last chosen date, on Done', () => {
 });
 
 it('cancels when the sheet is closed', () => {
+  jest.useFakeTimers();
   const { onCancel } = renderPicker();
+  act(() => jest.runAllTimers());
 
   fireEvent.press(screen.getByRole('button', { name: 'Close' }));
 

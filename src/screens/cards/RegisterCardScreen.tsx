@@ -25,9 +25,6 @@ export function RegisterCardScreen(): ReactElement {
   const registration = useCardRegistration();
   const { uid, readerStatus, errorMessage, registeredCards } = registration;
   const form = useForm({ defaultValues: { label: '' } });
-  const { discardSheet } = useDiscardConfirmation(
-    uid !== null || form.formState.isDirty,
-  );
   const { runAction: submitForm, isRunning } = useAsyncAction(
     form.handleSubmit(async ({ label }) => {
       Keyboard.dismiss();
@@ -35,6 +32,10 @@ export function RegisterCardScreen(): ReactElement {
         form.reset();
       }
     }),
+  );
+  const { discardSheet } = useDiscardConfirmation(
+    form.formState.isDirty || uid !== null,
+    { isSaving: isRunning },
   );
 
   return (
