@@ -108,6 +108,20 @@ function handleQueueRequest(
   }
 }
 
+function listTripStatuses(
+  store: FakeScanStore,
+  serviceDate: string,
+): ApiSchemas['BusTripStatus'][] {
+  return BUSES.flatMap(bus =>
+    TRIPS.map(trip => ({
+      bus,
+      counts: store.countTrip({ busId: bus.id, serviceDate, trip }),
+      attendants: [],
+      needsAttention: false,
+    })),
+  );
+}
+
 function handleReadRequest(
   store: FakeScanStore,
   { route, query }: FakeRequest,
@@ -135,6 +149,10 @@ function handleReadRequest(
         unfinishedTrips: [],
       });
     }
+    case 'GET /buses/status':
+      return createResponse<'BusTripStatusList'>({
+        items: listTripStatuses(store, date),
+      });
     case 'GET /history':
       return createResponse<'DaySummaryList'>({
         items: TRIPS.map(trip => {

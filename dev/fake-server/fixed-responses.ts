@@ -4,16 +4,25 @@ import { BUSES, createProfile } from './fake-school';
 
 interface FixedResponses {
   'GET /buses': ApiSchemas['BusList'];
-  'GET /buses/status': ApiSchemas['BusTripStatusList'];
+  'GET /setup-status': ApiSchemas['SetupStatus'];
   'GET /assignments': ApiSchemas['StaffAssignmentList'];
   'GET /staff': ApiSchemas['StaffList'];
   'GET /students': ApiSchemas['StudentList'];
   'GET /cards': ApiSchemas['CardList'];
 }
 
+export const COMPLETE_SETUP: ApiSchemas['SetupStatus'] = {
+  busCount: 4,
+  studentCount: 167,
+  cardCount: 170,
+  linkedCardCount: 162,
+  attendantCount: 6,
+  assignmentCount: 7,
+};
+
 const FIXED_RESPONSES: FixedResponses = {
   'GET /buses': { items: BUSES },
-  'GET /buses/status': { items: [] },
+  'GET /setup-status': COMPLETE_SETUP,
   'GET /assignments': { items: [] },
   'GET /staff': {
     items: listLogins().map(login => ({

@@ -1,23 +1,14 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { subMinutes } from 'date-fns/subMinutes';
 import { BUSES, deriveId } from '../../dev/fake-server/fake-school';
-import { getLogin, listLogins } from '../../dev/school';
+import { getLogin } from '../../dev/school';
 import { openMoreEntry, pressButton } from '../support/render-app';
 import { START_TIME, TODAY } from '../support/test-clock';
 import { createPhone } from '../support/test-phone';
-import { respondWithBody, respondWithItems } from '../support/test-server';
+import { respondWithItems } from '../support/test-server';
 
 export const YESTERDAY = '2027-01-10';
 export const POLLING_INTERVAL_MS = 15_000;
-
-export const COMPLETE_SETUP = {
-  busCount: 4,
-  studentCount: 167,
-  cardCount: 170,
-  linkedCardCount: 162,
-  attendantCount: 6,
-  assignmentCount: 7,
-};
 
 export function getBus(number) {
   return BUSES.find(bus => bus.number === number);
@@ -109,17 +100,7 @@ export function recordScan(phone, student, fields = {}) {
 /** A phone whose server has a school that is set up, and answers `handlersByRoute`. */
 export function createSchoolPhone(handlersByRoute = {}) {
   const phone = createPhone();
-  const members = listLogins().map(({ email, displayName, role, active }) => ({
-    id: deriveId(email),
-    email,
-    displayName,
-    role,
-    active,
-  }));
   const handlers = {
-    'GET /setup-status': respondWithBody(COMPLETE_SETUP),
-    'GET /staff': respondWithItems(members),
-    'GET /assignments': respondWithItems([]),
     'GET /buses/status': respondWithItems([createStatus('4')]),
     ...handlersByRoute,
   };

@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { COMPLETE_SETUP } from '../../dev/fake-server/fixed-responses';
 import { pressButton, renderApp } from '../support/render-app';
 import { advanceTime } from '../support/test-clock';
 import {
@@ -6,7 +7,7 @@ import {
   respondWithError,
   withholdResponse,
 } from '../support/test-server';
-import { COMPLETE_SETUP, createSchoolPhone } from './school-fixtures';
+import { createSchoolPhone } from './school-fixtures';
 
 const SETUP_ROUTE = 'GET /setup-status';
 const NO_BUS_TEXT = /^No bus assigned today/;
