@@ -21,6 +21,9 @@ from tapaboard.realtime.publisher import Publisher
 from tapaboard.realtime.reauthorizer import Reauthorizer
 from tapaboard.realtime.server import create_socket_server
 
+# At Python's default, every few large responses trigger a full collection.
+_GC_ALLOCATION_THRESHOLD = 10_000
+
 
 def create_app(settings: Settings | None = None, clock: SchoolClock | None = None) -> FastAPI:
     """By default, read the settings from the environment and the time from the system."""
@@ -40,6 +43,7 @@ def create_app(settings: Settings | None = None, clock: SchoolClock | None = Non
     async def manage_lifespan(_app: FastAPI) -> AsyncIterator[None]:
         # Otherwise each full garbage collection walks the start-up objects and delays scans.
         gc.freeze()
+        gc.set_threshold(_GC_ALLOCATION_THRESHOLD)
         async with reauthorizer.run_background_tasks():
             yield
         await socket_server.shutdown()

@@ -8,7 +8,7 @@ from collections.abc import Sequence
 from datetime import datetime
 from zoneinfo import ZoneInfo
 
-from sqlalchemy import ColumnElement, SQLColumnExpression, Text, bindparam, case, func, select
+from sqlalchemy import ColumnElement, SQLColumnExpression, Text, bindparam, case, func, select, text
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from tapaboard.attendance.history import NO_BOARD_RECORDED, match_bus_dates
@@ -19,10 +19,15 @@ from tapaboard.models import Bus, Scan, Staff, Student
 _FORMULA_PREFIXES = ("=", "+", "-", "@", "\t", "\r", "\n")
 # A spreadsheet would read a UID such as 04123456 or 0412E456 as a number.
 _UID_WITH_COLONS = func.rtrim(func.regexp_replace(Scan.card_uid, "..", r"\&:", "g"), ":")
+# Each scan of a bus is on a disk page of its own. The setting is 0 where prefetching is missing.
+_ENABLE_PREFETCH = text(
+    "SELECT set_config('effective_io_concurrency', '128', true)"
+    " WHERE current_setting('effective_io_concurrency') <> '0'"
+)
 
 
-def _escape_formula(text: SQLColumnExpression[str]) -> ColumnElement[str]:
-    return case((func.left(text, 1).in_(_FORMULA_PREFIXES), "'" + text), else_=text)
+def _escape_formula(value: SQLColumnExpression[str]) -> ColumnElement[str]:
+    return case((func.left(value, 1).in_(_FORMULA_PREFIXES), "'" + value), else_=value)
 
 
 def _format_local_time(timestamp: SQLColumnExpression[datetime | None]) -> ColumnElement[str]:
@@ -59,5 +64,6 @@ async def export_scans(
     session: AsyncSession, *, bus_dates: Sequence[BusDate], timezone: ZoneInfo
 ) -> bytes:
     """Return the file, oldest scan first. Excel needs its BOM to read it as UTF-8."""
+    await session.execute(_ENABLE_PREFETCH)
     statement = _SELECT_EXPORT_ROWS.where(match_bus_dates(Scan.__table__, bus_dates))
     return BOM_UTF8 + await copy_to_csv(session, statement.params(timezone=timezone.key))

@@ -34,13 +34,12 @@ class CacheSnapshot:
     digest: str
 
     @classmethod
-    def from_json(cls, cache_json: str) -> Self:
-        content = cache_json.encode()
+    def from_json(cls, content: bytes) -> Self:
         return cls(content, gzip.compress(content, GZIP_LEVEL), sha256(content).hexdigest())
 
 
 _EMPTY_SNAPSHOT = CacheSnapshot.from_json(
-    CardsCache(students=[], retired_uids=[], buses=[]).model_dump_json()
+    CardsCache(students=[], retired_uids=[], buses=[]).model_dump_json().encode()
 )
 
 

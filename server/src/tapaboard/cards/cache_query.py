@@ -48,4 +48,4 @@ _cache = select(
         "buses"
     ),
 ).subquery()
-SELECT_CACHE_JSON = select(cast(func.to_json(_cache.table_valued()), Text))
+SELECT_CACHE_JSON = select(func.convert_to(cast(func.to_json(_cache.table_valued()), Text), "UTF8"))
