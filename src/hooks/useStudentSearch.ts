@@ -1,4 +1,4 @@
-import { useEffect, useMemo, useState } from 'react';
+import { startTransition, useEffect, useMemo, useState } from 'react';
 import {
   createStudentSearch,
   type SearchableStudent,
@@ -22,13 +22,14 @@ export function useStudentSearch<Student extends SearchableStudent>(
 
   useEffect(() => {
     if (!pattern) {
-      setMatches(null);
+      startTransition(() => setMatches(null));
       return undefined;
     }
     const controller = new AbortController();
     void searchStudents(pattern, controller.signal).then(foundStudents => {
       if (!controller.signal.aborted) {
-        setMatches(foundStudents);
+        // A transition lets a keystroke interrupt the rendering of the rows.
+        startTransition(() => setMatches(foundStudents));
       }
     });
     return () => controller.abort();

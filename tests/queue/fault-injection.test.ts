@@ -1,6 +1,8 @@
 import fc from 'fast-check';
 import { createErrorResponse } from '../../dev/fake-server/fake-api';
+import { selectScanResult } from '../../src/redux/selectors/result-selectors';
 import { startHeadlessApp } from '../support/headless-app';
+import { MORNING_TRIP } from '../support/scan-helpers';
 import { AMARA, HANA, MATEO } from '../support/students';
 import { advanceTime } from '../support/test-clock';
 import {
@@ -110,12 +112,15 @@ class Simulation {
   private async tapCard({ student, action }) {
     const { app } = this;
     const completion = app.scanCard(student.cardUid, action);
-    const firstResult = app.shownResult;
+    const { id } = app.state.scanResults.resolvedRead;
     // The result is null when a 401 replaced the screen with Sign-in.
     const result = await completion;
     this.model.addRead({
-      ...firstResult,
-      isDuplicateRead: firstResult.outcome === 'duplicate',
+      ...selectScanResult(app.state, MORNING_TRIP, id),
+      id,
+      action,
+      studentName: student.fullName,
+      isDuplicateRead: id in app.state.scans.ledger.duplicateReadsById,
       isSaved: result
         ? result.outcome !== 'unsaved'
         : !app.phone.device.storage.shouldFailWrites,

@@ -172,3 +172,13 @@ test.each([
 
   expect(app.queue).toEqual([]);
 });
+
+test('a scan is sent within 30 s when the device wrongly reports no network', async () => {
+  const { app, phone, server } = await startHeadlessApp();
+  phone.device.networkMonitor.setConnected(false);
+  await app.scanCard(AMARA.cardUid);
+
+  await advanceTime(30_000);
+
+  expect(server.scans).toHaveLength(1);
+});

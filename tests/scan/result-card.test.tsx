@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
 import { createErrorResponse } from '../../dev/fake-server/fake-api';
 import { CARD_UIDS, listLinkedStudents } from '../../dev/school';
@@ -40,6 +40,16 @@ test('a scan uses the selected trip and mode', async () => {
   expect(phone.server.scans).toMatchObject([
     { trip: 'evening', action: 'drop' },
   ]);
+});
+
+test('the name appears in the first frame, before the scan is queued', async () => {
+  const phone = await openScanScreen();
+
+  act(() => phone.device.nfcReader.tapCard(AMARA.cardUid));
+
+  expect(
+    screen.getByTestId('result-placeholder', { includeHiddenElements: true }),
+  ).toHaveTextContent('Amara Okafor');
 });
 
 test('the name appears before the server responds', async () => {

@@ -10,7 +10,6 @@ import {
 import { SIZES, SPACING } from '../../themes/geometry';
 import type { Tone } from '../../themes/theme';
 import { useTheme } from '../../themes/ThemeProvider';
-import type { TextVariant } from '../../themes/typography';
 import { PressableArea } from '../buttons/PressableArea';
 import { Typography } from '../text/Typography';
 
@@ -19,7 +18,6 @@ const STACKED_FONT_SCALE = 1.5;
 
 export interface ListRowProps extends AccessibilityProps {
   title: string;
-  titleVariant?: TextVariant;
   /** Colors the title and `icon`. */
   tone?: Tone;
   /** Text, which may contain nested Typography elements. */
@@ -36,7 +34,6 @@ export interface ListRowProps extends AccessibilityProps {
 /** Has no background; wrap it in ListGroup or GroupedItem. */
 export function ListRow({
   title,
-  titleVariant = 'label',
   tone,
   subtitle,
   icon: Icon,
@@ -64,7 +61,7 @@ export function ListRow({
       )}
       {leading}
       <View style={styles.texts}>
-        <Typography variant={titleVariant} tone={tone} numberOfLines={3}>
+        <Typography variant="label" tone={tone}>
           {title}
         </Typography>
         {subtitle ? (

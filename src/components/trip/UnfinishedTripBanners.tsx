@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { shallowEqual } from 'react-redux';
 import { selectCachedBuses } from '../../redux/selectors/card-cache-selectors';
 import {
   selectCurrentBus,
@@ -19,7 +20,7 @@ import { Banner } from '../feedback/Banner';
 export function UnfinishedTripBanners(): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const unfinishedTrips = useStoreSelector(selectUnfinishedTrips);
+  const unfinishedTrips = useStoreSelector(selectUnfinishedTrips, shallowEqual);
   const today = useStoreSelector(selectServiceDate);
   const currentBusId = useStoreSelector(state => selectCurrentBus(state)?.id);
   const buses = useStoreSelector(selectCachedBuses);

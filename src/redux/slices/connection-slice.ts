@@ -5,6 +5,8 @@ import { uploadFailed, uploadSucceeded } from './queue-slice';
 interface ConnectionState {
   /** The network was lost or the last request failed. A response clears it. */
   isOffline: boolean;
+  /** The device reports no network, and no response has contradicted it. */
+  isNetworkLost: boolean;
   sendingItemIds: string[];
   /** Why the last request for the current trip failed. */
   dashboardErrorCode: ApiErrorCode | null;
@@ -12,6 +14,7 @@ interface ConnectionState {
 
 const initialState: ConnectionState = {
   isOffline: false,
+  isNetworkLost: false,
   sendingItemIds: [],
   dashboardErrorCode: null,
 };
@@ -25,6 +28,14 @@ export const connectionSlice = createSlice({
       { payload }: PayloadAction<{ isAvailable: boolean }>,
     ) {
       state.isOffline = !payload.isAvailable;
+      state.isNetworkLost &&= state.isOffline;
+    },
+    networkChanged(
+      state,
+      { payload }: PayloadAction<{ isConnected: boolean }>,
+    ) {
+      state.isNetworkLost = !payload.isConnected;
+      state.isOffline ||= state.isNetworkLost;
     },
     dashboardRequestSettled(
       state,
@@ -43,5 +54,9 @@ export const connectionSlice = createSlice({
   },
 });
 
-export const { availabilityChanged, dashboardRequestSettled, uploadStarted } =
-  connectionSlice.actions;
+export const {
+  availabilityChanged,
+  networkChanged,
+  dashboardRequestSettled,
+  uploadStarted,
+} = connectionSlice.actions;

@@ -7,9 +7,16 @@ import { signedOut } from './session-slice';
 
 export const RECENT_RESULT_COUNT = 10;
 
+interface ResolvedRead {
+  id: string;
+  studentName: string;
+}
+
 interface ScanResultsState {
   /** The scan or duplicate read on the result card. */
   shownResultId: string | null;
+  /** A read whose student is known, during the frame before it is recorded. */
+  resolvedRead: ResolvedRead | null;
   /** New scans whose first result has not been shown yet. */
   awaitedScanIds: string[];
   unsavedScans: UnsavedScan[];
@@ -17,20 +24,31 @@ interface ScanResultsState {
 
 const initialState: ScanResultsState = {
   shownResultId: null,
+  resolvedRead: null,
   awaitedScanIds: [],
   unsavedScans: [],
 };
+
+function showRecordedResult(state: ScanResultsState, resultId: string): void {
+  state.shownResultId = resultId;
+  if (state.resolvedRead?.id === resultId) {
+    state.resolvedRead = null;
+  }
+}
 
 export const scanResultsSlice = createSlice({
   name: 'scanResults',
   initialState,
   reducers: {
+    cardResolved(state, { payload }: PayloadAction<ResolvedRead>) {
+      state.resolvedRead = payload;
+    },
     firstResultShown(state, { payload: scanId }: PayloadAction<string>) {
       state.awaitedScanIds = state.awaitedScanIds.filter(id => id !== scanId);
     },
-    /** Sets `shownResultId`, because the NFC card must be read again. */
+    /** Replaces any newer result, because the NFC card must be read again. */
     scanSaveFailed(state, { payload }: PayloadAction<UnsavedScan>) {
-      state.shownResultId = payload.id;
+      showRecordedResult(state, payload.id);
       state.unsavedScans = [...state.unsavedScans, payload].slice(
         -RECENT_RESULT_COUNT,
       );
@@ -43,14 +61,14 @@ export const scanResultsSlice = createSlice({
     builder
       .addCase(itemQueued, (state, { payload }) => {
         if (payload.kind === 'scan') {
-          state.shownResultId = payload.id;
+          showRecordedResult(state, payload.id);
           state.awaitedScanIds.push(payload.id);
         } else if (payload.kind === 'completion') {
           state.shownResultId = null;
         }
       })
       .addCase(duplicateReadRecorded, (state, { payload }) => {
-        state.shownResultId = payload.id;
+        showRecordedResult(state, payload.id);
       })
       .addCase(signedOut, () => initialState)
       .addMatcher(isAnyOf(tripSelected, scanActionSelected), state => {
@@ -59,5 +77,9 @@ export const scanResultsSlice = createSlice({
   },
 });
 
-export const { firstResultShown, scanSaveFailed, resultCardCleared } =
-  scanResultsSlice.actions;
+export const {
+  cardResolved,
+  firstResultShown,
+  scanSaveFailed,
+  resultCardCleared,
+} = scanResultsSlice.actions;

@@ -8,7 +8,7 @@ import {
 } from '../selectors/session-selectors';
 import { selectIsCardCacheLoaded } from '../selectors/card-cache-selectors';
 import { selectCurrentTrip } from '../selectors/trip-selectors';
-import { availabilityChanged } from '../slices/connection-slice';
+import { networkChanged } from '../slices/connection-slice';
 import { defaultTripApplied } from '../slices/scan-mode-slice';
 import { applyDateChange, pruneLedger } from '../thunks/calendar-thunks';
 import { sendQueueNow } from '../thunks/queue-thunks';
@@ -18,7 +18,7 @@ import { closeStore, flushStore } from '../thunks/store-thunks';
 import type { RootStore } from './create-store';
 import type { RootState } from './store-types';
 
-const TIMER_INTERVAL_MS = 60_000;
+const TIMER_INTERVAL_MS = 30_000;
 
 /** Calls `listener` after each change of the selected value. */
 function watchState<Value>(
@@ -52,21 +52,6 @@ function watchAppState(listeners: {
     }
   });
   return () => subscription.remove();
-}
-
-function watchNetwork(
-  networkMonitor: NetworkMonitor,
-  listeners: { onLoss(): void; onReturn(): void },
-): Unsubscribe {
-  let wasConnected = true;
-  return networkMonitor.subscribe(isConnected => {
-    if (!isConnected) {
-      listeners.onLoss();
-    } else if (!wasConnected) {
-      listeners.onReturn();
-    }
-    wasConnected = isConnected;
-  });
 }
 
 /** Changes whenever the server would put the socket in different rooms. */
@@ -111,8 +96,20 @@ export function startSynchronization(
     resumeConnection();
   }
 
+  function handleNetworkChange(isConnected: boolean): void {
+    const wasNetworkLost = getState().connection.isNetworkLost;
+    dispatch(networkChanged({ isConnected }));
+    if (isConnected && wasNetworkLost) {
+      resumeConnection();
+    }
+  }
+
   function handleTimer(): void {
     dispatch(applyDateChange());
+    // The device can be wrong about having no network.
+    if (getState().connection.isNetworkLost) {
+      void dispatch(sendQueueNow());
+    }
     if (selectIsOffline(getState()) || !selectIsCardCacheLoaded(getState())) {
       void dispatch(refreshAllData());
     }
@@ -128,10 +125,7 @@ export function startSynchronization(
       onBackground: () => dispatch(flushStore()),
       onForeground: handleForeground,
     }),
-    watchNetwork(networkMonitor, {
-      onLoss: () => dispatch(availabilityChanged({ isAvailable: false })),
-      onReturn: resumeConnection,
-    }),
+    networkMonitor.subscribe(handleNetworkChange),
     watchState(store, selectIsSignedIn, synchronizeData),
     watchState(store, selectSocketScope, resetSocket),
     watchState(store, selectServiceDate, () => {

@@ -7,7 +7,6 @@ import {
 import type { FailureCode } from '../../services/scans/scan-records';
 import type { SaveErrorCode } from '../../services/scans/scan-result';
 import { toTripRef, type TripRef } from '../../services/scans/trip-ref';
-import { waitForPaint } from '../../utils/wait-for-paint';
 import {
   selectFailureCode,
   selectPendingItems,
@@ -62,10 +61,10 @@ export function submitItem(item: QueueItem): SaveThunk {
       return 'queue_full';
     }
     dispatch(itemQueued(item));
-    // Serializing a long queue would otherwise delay the student's name.
-    await waitForPaint();
     const isPersisted = await context.persistState('scans');
-    void context.queueProcessor.sendNow();
+    if (!getState().connection.isNetworkLost) {
+      void context.queueProcessor.sendNow();
+    }
     await context.waitUntil(
       () =>
         selectIsOffline(getState()) ||

@@ -102,11 +102,11 @@ export function refreshAllData(): RefreshThunk {
     if (!selectIsSignedIn(getState())) {
       return null;
     }
+    dispatch(serverApi.util.invalidateTags([SCHOOL_DATA_TAG]));
     const profileError = await dispatch(refreshProfile());
     if (profileError) {
       return profileError;
     }
-    dispatch(serverApi.util.invalidateTags([SCHOOL_DATA_TAG]));
     const [dashboardError, cardCacheError] = await Promise.all([
       dispatch(refreshDashboard()),
       dispatch(refreshCardCache()),

@@ -10,16 +10,21 @@ import {
 } from '../../services/scans/scan-records';
 import { isSaveError } from '../../services/scans/scan-result';
 import { toTripRef, type TripRef } from '../../services/scans/trip-ref';
-import { selectStudentDirectory } from '../selectors/card-cache-selectors';
+import { waitForPaint } from '../../utils/wait-for-paint';
 import { selectTripEndedAt } from '../selectors/count-selectors';
 import { selectProfile } from '../selectors/session-selectors';
 import {
   selectCurrentTrip,
   selectTripActivity,
+  selectTripContext,
 } from '../selectors/trip-selectors';
 import { duplicateReadRecorded } from '../slices/ledger-slice';
 import { eventLogged } from '../slices/logs-slice';
-import { firstResultShown, scanSaveFailed } from '../slices/scan-results-slice';
+import {
+  cardResolved,
+  firstResultShown,
+  scanSaveFailed,
+} from '../slices/scan-results-slice';
 import type { RootState, Thunk } from '../store/store-types';
 import { applyDateChange } from './calendar-thunks';
 import { announceResult } from './feedback-thunks';
@@ -89,22 +94,21 @@ export function recordScan(input: ScanInput): SaveThunk {
     dispatch(submitScan(createQueuedScan(getState(), input)));
 }
 
-function recordDuplicateRead(input: ScanInput, originalScanId: string): Thunk {
-  return (dispatch, getState) => {
-    const read: DuplicateRead = {
-      ...toTripRef(input.tripRef),
-      ...input.rider,
-      id: createUuid(),
-      action: input.action,
-      occurredAt: getRiderEventTime(getState(), input),
-      originalScanId,
-    };
-    dispatch(duplicateReadRecorded(read));
-    dispatch(announceResult(read));
+function createDuplicateRead(
+  state: RootState,
+  input: ScanInput,
+  originalScanId: string,
+): DuplicateRead {
+  return {
+    ...toTripRef(input.tripRef),
+    ...input.rider,
+    id: createUuid(),
+    action: input.action,
+    occurredAt: getRiderEventTime(state, input),
+    originalScanId,
   };
 }
 
-/** Everything up to the queued scan runs synchronously, so reads cannot interleave. */
 export function processCardRead(
   uid: string,
   target: ScanTarget,
@@ -120,23 +124,30 @@ export function processCardRead(
       return;
     }
 
-    const student = selectStudentDirectory(state).studentsByUid.get(uid);
-    dispatch(
-      student
-        ? logReaderEvent('info', `read uid=${uid}`)
-        : logReaderEvent('warn', `read uid=${uid} not in card cache`),
-    );
+    const { activity, directory } = selectTripContext(state, target.tripRef);
+    const student = directory.studentsByUid.get(uid);
+    const input = {
+      ...target,
+      rider: { studentId: student?.id ?? null, cardUid: uid },
+    };
+    const originalScan = findOriginalScan(activity, input.rider, input.action);
+    const event = originalScan
+      ? createDuplicateRead(state, input, originalScan.id)
+      : createQueuedScan(state, input);
 
-    const rider = { studentId: student?.id ?? null, cardUid: uid };
-    const activity = selectTripActivity(state, target.tripRef);
-    const originalScan = findOriginalScan(activity, rider, target.action);
-    if (originalScan) {
-      dispatch(recordDuplicateRead({ ...target, rider }, originalScan.id));
-      return;
+    if (student) {
+      // The name is painted first, because the cost of recording grows with the queue.
+      dispatch(cardResolved({ id: event.id, studentName: student.fullName }));
+      await waitForPaint();
+      dispatch(logReaderEvent('info', `read uid=${uid}`));
+    } else {
+      dispatch(logReaderEvent('warn', `read uid=${uid} not in card cache`));
     }
 
-    const errorCode = await dispatch(recordScan({ ...target, rider }));
-    if (isSaveError(errorCode)) {
+    if ('originalScanId' in event) {
+      dispatch(duplicateReadRecorded(event));
+      dispatch(announceResult(event));
+    } else if (isSaveError(await dispatch(submitScan(event)))) {
       cooldownTracker.clearRead(uid);
     }
   };

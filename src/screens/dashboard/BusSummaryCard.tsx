@@ -54,7 +54,11 @@ export function BusSummaryCard({ counts }: BusSummaryCardProps): ReactElement {
           {t('dashboard.ofTotal', { total: rosterSize })}
         </Typography>
         {unsentBoardCount > 0 && (
-          <Typography variant="smallStrong" tone="warning" {...RING_TEXT_PROPS}>
+          <Typography
+            variant="smallStrong"
+            tone="warning"
+            allowFontScaling={false}
+          >
             {t('dashboard.unsentBoards', { count: unsentBoardCount })}
           </Typography>
         )}

@@ -71,6 +71,7 @@ export function FailedItemActions({
 const styles = StyleSheet.create({
   actions: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     gap: SPACING.small,
     paddingHorizontal: SPACING.gutter,
     paddingBottom: SPACING.gap,

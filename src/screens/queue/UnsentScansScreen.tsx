@@ -1,4 +1,5 @@
 import CloudCheck from 'lucide-react-native/icons/cloud-check';
+import WifiOff from 'lucide-react-native/icons/wifi-off';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { SectionList, StyleSheet } from 'react-native';
@@ -61,6 +62,7 @@ export function UnsentScansScreen(): ReactElement {
           delayReasonCode && (
             <Banner
               tone="warning"
+              icon={WifiOff}
               message={
                 delayReasonCode === 'no_response'
                   ? t('queue.noConnection')

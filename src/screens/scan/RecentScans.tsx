@@ -1,5 +1,5 @@
 import List from 'lucide-react-native/icons/list';
-import { useDeferredValue, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { SectionHeading } from '../../components/headers/SectionHeading';
@@ -20,9 +20,8 @@ interface RecentScansProps {
 /** The trip's last scans from every phone. A press on one offers Undo. */
 export function RecentScans({ tripRef }: RecentScansProps): ReactElement {
   const { t } = useTranslation();
-  // Deferred, so that the result card is rendered first.
-  const results = useDeferredValue(
-    useStoreSelector(state => selectRecentResults(state, tripRef)),
+  const results = useStoreSelector(state =>
+    selectRecentResults(state, tripRef),
   );
   const [undoTarget, setUndoTarget] = useState<ScanResult | null>(null);
 

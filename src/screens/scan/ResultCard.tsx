@@ -8,7 +8,6 @@ import {
   ACTION_ICONS,
   OUTCOME_APPEARANCES,
 } from '../../components/trip/result-appearance';
-import { useAnimatedNumber } from '../../hooks/useAnimatedNumber';
 import {
   getRefusalMessage,
   getResultHeadline,
@@ -17,36 +16,34 @@ import {
 import type { ScanResult } from '../../services/scans/scan-result';
 import { RADII, SIZES, SPACING } from '../../themes/geometry';
 import { useTheme } from '../../themes/ThemeProvider';
-import type { TextVariant } from '../../themes/typography';
 import { ReboardButton, UndoButton } from './ResultButtons';
 import { ResultDetails } from './ResultDetails';
+import { ResultName } from './ResultName';
+import { useEntranceScale } from './useEntranceScale';
 
-const ENTRANCE_ANIMATION = { initialValue: 0.94, durationMs: 150 };
-
-/** Returns the largest type size that fits `text` in about two lines. */
-function getNameVariant(text: string, windowWidth: number): TextVariant {
-  const widthPerCharacter = windowWidth / text.length;
-  if (widthPerCharacter >= 21) {
-    return 'display';
-  }
-  return widthPerCharacter >= 10 ? 'title' : 'heading';
-}
+export const RESULT_CARD_PADDING = 20;
+// Below this window width per unit of font scale, Undo moves under the name.
+const MIN_INLINE_UNDO_WIDTH = 300;
 
 interface ResultCardProps {
   result: ScanResult;
 }
 
-/** Give it the result's id as `key`, so that every scan animates in. */
+/** Its buttons are keyed by result, so a press never applies to the next student. */
 export function ResultCard({ result }: ResultCardProps): ReactElement {
   const { t } = useTranslation();
   const { fills } = useTheme();
-  const { width: windowWidth } = useWindowDimensions();
-  const scale = useAnimatedNumber(1, ENTRANCE_ANIMATION);
+  const { width, fontScale } = useWindowDimensions();
+  const scale = useEntranceScale(result.id);
   const { icon, fillName } = OUTCOME_APPEARANCES[result.outcome];
   const fill = fills[fillName];
   const isDropSuccess =
     result.outcome === 'success' && result.action === 'drop';
   const mainText = getRefusalMessage(result) ?? getResultName(result);
+  const isUndoInline = width / fontScale >= MIN_INLINE_UNDO_WIDTH;
+  const undoButton = result.canUndo && !result.canReboard && (
+    <UndoButton key={result.id} result={result} fill={fill} />
+  );
 
   return (
     <Animated.View
@@ -71,24 +68,20 @@ export function ResultCard({ result }: ResultCardProps): ReactElement {
         >
           {getResultHeadline(result)}
         </Typography>
-        {result.canUndo && !result.canReboard && (
-          <UndoButton result={result} fill={fill} />
-        )}
+        {isUndoInline && undoButton}
       </View>
       <View>
-        <Typography
-          variant={getNameVariant(mainText, windowWidth)}
-          color={fill.foreground}
-        >
-          {mainText}
-        </Typography>
+        <ResultName text={mainText} color={fill.foreground} />
         {result.outcome === 'rejected' && result.studentName !== null && (
           <Typography variant="label" color={fill.foreground}>
             {result.studentName}
           </Typography>
         )}
       </View>
-      {result.canReboard && <ReboardButton result={result} fill={fill} />}
+      {!isUndoInline && undoButton}
+      {result.canReboard && (
+        <ReboardButton key={result.id} result={result} fill={fill} />
+      )}
       <ResultDetails result={result} fill={fill} />
     </Animated.View>
   );
@@ -99,7 +92,7 @@ const styles = StyleSheet.create({
     minHeight: READER_PANEL_HEIGHT,
     justifyContent: 'space-between',
     gap: SPACING.small,
-    paddingHorizontal: 20,
+    paddingHorizontal: RESULT_CARD_PADDING,
     paddingVertical: SPACING.gutter,
     borderRadius: RADII.sheet,
   },

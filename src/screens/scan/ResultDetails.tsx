@@ -21,16 +21,18 @@ export function ResultDetails({
   const color = fill.foreground;
   return (
     <View style={styles.details}>
-      {[result.action, result.trip].map(tag => (
-        <View
-          key={tag}
-          style={[styles.tag, { borderColor: applyOpacity(color, 0.35) }]}
-        >
-          <Typography variant="captionStrong" color={color}>
-            {t(`scan.tags.${tag}`)}
-          </Typography>
-        </View>
-      ))}
+      <View style={styles.tags}>
+        {[result.action, result.trip].map(tag => (
+          <View
+            key={tag}
+            style={[styles.tag, { borderColor: applyOpacity(color, 0.35) }]}
+          >
+            <Typography variant="captionStrong" color={color}>
+              {t(`scan.tags.${tag}`)}
+            </Typography>
+          </View>
+        ))}
+      </View>
       <View style={styles.source}>
         <Typography variant="heading" color={color}>
           {formatTimeWithSeconds(result.occurredAt)}
@@ -50,11 +52,19 @@ const styles = StyleSheet.create({
     alignItems: 'flex-end',
     gap: 6,
   },
+  // On a narrow phone the tags stack beside the time.
+  tags: {
+    flexGrow: 1,
+    flexBasis: '45%',
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    gap: 6,
+  },
   tag: {
     paddingHorizontal: SPACING.small,
     paddingVertical: SPACING.tiny,
     borderRadius: RADII.badge,
     borderWidth: 1,
   },
-  source: { flexGrow: 1, alignItems: 'flex-end' },
+  source: { marginLeft: 'auto', alignItems: 'flex-end' },
 });

@@ -1,5 +1,6 @@
-import type { ReactElement } from 'react';
+import { useEffect, type ReactElement, type RefObject } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View, type ScrollView } from 'react-native';
 import { shallowEqual } from 'react-redux';
 import { ReaderBanner } from '../../components/nfc/ReaderBanner';
 import { ReaderPanel } from '../../components/nfc/ReaderPanel';
@@ -9,16 +10,18 @@ import { useStoreDispatch, useStoreSelector } from '../../redux/store/hooks';
 import { processCurrentTripRead } from '../../redux/thunks/scan-thunks';
 import type { TripRef } from '../../services/scans/trip-ref';
 import { ResultCard } from './ResultCard';
+import { ResultPlaceholder } from './ResultPlaceholder';
 
 interface ScanReaderProps {
   tripRef: TripRef;
-  onCardRead(): void;
+  /** Scrolled to the top for each new result. */
+  scrollRef: RefObject<ScrollView | null>;
 }
 
 /** Reads cards, and shows the latest result or the reader's state. */
 export function ScanReader({
   tripRef,
-  onCardRead,
+  scrollRef,
 }: ScanReaderProps): ReactElement {
   const { t } = useTranslation();
   const dispatch = useStoreDispatch();
@@ -29,25 +32,30 @@ export function ScanReader({
   );
   const status = useCardReader({
     promptMessage: t('nfc.holdCard'),
-    onCardRead(uid) {
-      onCardRead();
-      void dispatch(processCurrentTripRead(uid));
-    },
+    onCardRead: uid => dispatch(processCurrentTripRead(uid)),
   });
   const isPanelVisible = result === null || status === 'unsupported';
+  const resultId = result?.id;
+
+  useEffect(() => {
+    scrollRef.current?.scrollTo({ y: 0, animated: false });
+  }, [resultId, scrollRef]);
 
   return (
     <>
       <ReaderBanner status={status} isPanelVisible={isPanelVisible} />
-      {isPanelVisible ? (
-        <ReaderPanel
-          status={status}
-          title={t(`scan.ready.${action}`)}
-          unsupportedMessage={t('scan.unsupportedHint')}
-        />
-      ) : (
-        <ResultCard key={result.id} result={result} />
-      )}
+      <View>
+        {isPanelVisible ? (
+          <ReaderPanel
+            status={status}
+            title={t(`scan.ready.${action}`)}
+            unsupportedMessage={t('scan.unsupportedHint')}
+          />
+        ) : (
+          <ResultCard result={result} />
+        )}
+        <ResultPlaceholder />
+      </View>
     </>
   );
 }

@@ -26,10 +26,6 @@ export function ScanScreen(): ReactElement {
   const scrollRef = useRef<ScrollView>(null);
   useDefaultTripOnFocus();
 
-  function scrollToResult(): void {
-    scrollRef.current?.scrollTo({ y: 0, animated: false });
-  }
-
   if (!bus || !tripRef) {
     return (
       <ScrollScreen
@@ -62,7 +58,7 @@ export function ScanScreen(): ReactElement {
       scrollRef={scrollRef}
     >
       <ModeTabs />
-      <ScanReader tripRef={tripRef} onCardRead={scrollToResult} />
+      <ScanReader tripRef={tripRef} scrollRef={scrollRef} />
       <ScanBanners tripRef={tripRef} />
       <ScanProgress tripRef={tripRef} />
       <RecentScans tripRef={tripRef} />

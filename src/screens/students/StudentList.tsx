@@ -1,12 +1,10 @@
 import { useEffect, useRef, type ReactElement } from 'react';
 import { FlatList } from 'react-native';
 import { GroupedItem } from '../../components/list-items/GroupedItem';
+import { SEARCH_LIST_PROPS } from '../../components/list-items/search-list-props';
 import { useScrollProps } from '../../hooks/useScrollProps';
 import type { Student } from '../../redux/selectors/student-selectors';
 import { StudentRow } from './StudentRow';
-
-// Each search replaces every mounted row, so the default of 21 delays typing.
-const WINDOW_SIZE = 3;
 
 interface StudentListProps {
   students: Student[];
@@ -34,9 +32,9 @@ export function StudentList({
   return (
     <FlatList
       {...scrollProps}
+      {...SEARCH_LIST_PROPS}
       ref={listRef}
       data={students}
-      windowSize={WINDOW_SIZE}
       keyExtractor={student => student.id}
       renderItem={({ item, index }) => (
         <GroupedItem index={index} itemCount={students.length}>

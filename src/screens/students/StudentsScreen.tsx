@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { IconButton } from '../../components/buttons/IconButton';
 import { StackHeader } from '../../components/headers/StackHeader';
 import { FilterChips } from '../../components/inputs/FilterChips';
-import { SearchField } from '../../components/inputs/SearchField';
+import { DeferredSearchField } from '../../components/inputs/DeferredSearchField';
 import { Screen } from '../../components/layout/Screen';
 import { OfflineBanner } from '../../components/sync/OfflineBanner';
 import { useStudentSearch } from '../../hooks/useStudentSearch';
@@ -48,9 +48,8 @@ export function StudentsScreen({
       }
       toolbar={
         <>
-          <SearchField
+          <DeferredSearchField
             label={t('trip.roster.search')}
-            value={searchText}
             onChangeText={setSearchText}
           />
           <FilterChips<StudentFilter>

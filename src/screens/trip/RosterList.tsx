@@ -1,76 +1,26 @@
-import UserSearch from 'lucide-react-native/icons/user-search';
-import Users from 'lucide-react-native/icons/users';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { SectionList, StyleSheet } from 'react-native';
-import { EmptyState } from '../../components/feedback/EmptyState';
-import { ErrorState } from '../../components/feedback/ErrorState';
-import { SkeletonRows } from '../../components/feedback/Skeleton';
 import { SectionHeading } from '../../components/headers/SectionHeading';
 import { StackHeader } from '../../components/headers/StackHeader';
 import { FilterChips } from '../../components/inputs/FilterChips';
-import { SearchField } from '../../components/inputs/SearchField';
+import { DeferredSearchField } from '../../components/inputs/DeferredSearchField';
 import { Screen } from '../../components/layout/Screen';
 import { GroupedItem } from '../../components/list-items/GroupedItem';
+import { SEARCH_LIST_PROPS } from '../../components/list-items/search-list-props';
 import { useScrollProps } from '../../hooks/useScrollProps';
-import { selectIsCardCacheLoaded } from '../../redux/selectors/card-cache-selectors';
-import { selectIsOffline } from '../../redux/selectors/session-selectors';
-import { useStoreDispatch, useStoreSelector } from '../../redux/store/hooks';
+import { useStoreDispatch } from '../../redux/store/hooks';
 import { refreshAllData } from '../../redux/thunks/refresh-thunks';
 import type { RosterEntry } from '../../services/scans/roster';
 import type { TripRef } from '../../services/scans/trip-ref';
 import { SPACING } from '../../themes/geometry';
+import { EmptyRoster } from './EmptyRoster';
 import { RosterRow } from './RosterRow';
 import { useRosterSections, type RosterSection } from './useRosterSections';
 
 type SectionFilter = RosterSection['key'] | 'all';
 
 const PERMANENT_FILTERS: SectionFilter[] = ['waiting', 'onBus', 'dropped'];
-
-interface EmptyRosterProps {
-  isSearching: boolean;
-  isFiltered: boolean;
-}
-
-function EmptyRoster({
-  isSearching,
-  isFiltered,
-}: EmptyRosterProps): ReactElement {
-  const { t } = useTranslation();
-  const dispatch = useStoreDispatch();
-  const isLoaded = useStoreSelector(selectIsCardCacheLoaded);
-  const isOffline = useStoreSelector(selectIsOffline);
-
-  if (!isLoaded) {
-    return isOffline ? (
-      <ErrorState
-        isOffline
-        message={t('trip.roster.notLoaded')}
-        onRetry={() => dispatch(refreshAllData())}
-      />
-    ) : (
-      <SkeletonRows />
-    );
-  }
-  if (isSearching) {
-    return (
-      <EmptyState
-        icon={UserSearch}
-        title={t('trip.roster.noMatches')}
-        message={t('trip.roster.noMatchesHint')}
-      />
-    );
-  }
-  return isFiltered ? (
-    <EmptyState icon={Users} title={t('trip.roster.emptyGroup')} />
-  ) : (
-    <EmptyState
-      icon={Users}
-      title={t('dashboard.emptyRoster')}
-      message={t('trip.roster.emptyRosterHint')}
-    />
-  );
-}
 
 interface RosterListProps {
   title: string;
@@ -121,9 +71,9 @@ export function RosterList({
       header={<StackHeader title={title} />}
       toolbar={
         <>
-          <SearchField
+          <DeferredSearchField
             label={t('trip.roster.search')}
-            value={query}
+            initialValue={initialQuery}
             onChangeText={changeQuery}
           />
           <FilterChips<SectionFilter>
@@ -140,9 +90,9 @@ export function RosterList({
     >
       <SectionList<RosterEntry, RosterSection>
         {...scrollProps}
+        {...SEARCH_LIST_PROPS}
         sections={visibleSections}
         stickySectionHeadersEnabled={false}
-        initialNumToRender={14}
         keyExtractor={entry => entry.riderKey}
         renderSectionHeader={({ section }) => (
           <SectionHeading

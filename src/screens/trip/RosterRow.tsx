@@ -1,5 +1,5 @@
 import CircleQuestionMark from 'lucide-react-native/icons/circle-question-mark';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/buttons/Button';
 import { Avatar } from '../../components/icons/Avatar';
@@ -19,7 +19,7 @@ interface RosterRowProps {
   onPress(entry: RosterEntry): void;
 }
 
-export function RosterRow({
+function RosterRowView({
   entry,
   actionLabel,
   onPress,
@@ -82,3 +82,5 @@ export function RosterRow({
     />
   );
 }
+
+export const RosterRow = memo(RosterRowView);

@@ -4,7 +4,7 @@ import { io, type Socket } from 'socket.io-client';
 export const REQUEST_TIMEOUT_MS = 8000;
 export const MAX_RECONNECTION_DELAY_MS = 30_000;
 
-export interface SocketCredentials {
+interface SocketCredentials {
   token: string | null;
   busId: string | null;
 }

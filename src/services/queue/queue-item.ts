@@ -24,12 +24,12 @@ export interface QueuedScan extends QueueItemBase, RiderEvent {
   isCardRetired: boolean;
 }
 
-export interface QueuedVoid extends QueueItemBase {
+interface QueuedVoid extends QueueItemBase {
   kind: 'void';
   scanId: string;
 }
 
-export interface QueuedCompletion extends QueueItemBase {
+interface QueuedCompletion extends QueueItemBase {
   kind: 'completion';
 }
 

@@ -139,18 +139,19 @@ export function describeScan(
   const previousScan = riderScans[riderScans.indexOf(scan) - 1];
   const isReboard = scan.action === 'board' && previousScan?.action === 'drop';
   const isRefusalFinal = scan.status !== null && scan.failureCode !== null;
+  const outcome = getOutcome(scan, {
+    isAwaited: awaitedScanIds.includes(scan.id),
+    isOtherBus: result.otherBusNumber !== null,
+    isReboard,
+  });
   return {
     ...result,
-    outcome: getOutcome(scan, {
-      isAwaited: awaitedScanIds.includes(scan.id),
-      isOtherBus: result.otherBusNumber !== null,
-      isReboard,
-    }),
+    outcome,
     failureCode: scan.failureCode,
     originalOccurredAt: scan.firstBoardedAt,
     isPending: scan.syncState === 'pending',
     isReboard,
-    canUndo: !scan.isVoided && !isRefusalFinal,
+    canUndo: outcome !== 'sending' && !scan.isVoided && !isRefusalFinal,
   };
 }
 

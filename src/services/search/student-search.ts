@@ -10,22 +10,20 @@ export type StudentSearch<Student> = (
   signal: AbortSignal,
 ) => Promise<Student[]>;
 
-const CHUNK_SIZE = 250;
+const CHUNK_SIZE = 100;
 const MAX_BLOCKING_MS = 16;
 const MAX_QUERY_LENGTH = 64;
 // Allows one wrong character in three.
 const TYPO_THRESHOLD = 0.34;
 
+/** Repeats the first name, so that "okafor amara" finds Amara Okafor. */
+function getSearchText({ fullName, rosterRef }: SearchableStudent): string {
+  const [firstName] = fullName.split(' ');
+  return `${fullName} ${firstName} ${rosterRef}`;
+}
+
 const FUSE_OPTIONS: IFuseOptions<SearchableStudent> = {
-  keys: [
-    'fullName',
-    'rosterRef',
-    // Lets "okafor amara" find Amara Okafor.
-    {
-      name: 'reversedName',
-      getFn: student => student.fullName.split(' ').reverse().join(' '),
-    },
-  ],
+  keys: [{ name: 'searchText', getFn: getSearchText }],
   ignoreDiacritics: true,
   ignoreLocation: true,
   ignoreFieldNorm: true,
