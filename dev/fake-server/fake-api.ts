@@ -39,7 +39,7 @@ function createResponse<Name extends keyof ApiSchemas>(
   return { status: 200, body };
 }
 
-function createToken(email: string): string {
+export function createToken(email: string): string {
   return `fake-token:${email}`;
 }
 
