@@ -34,6 +34,16 @@ test('a pending scan is listed with the reason for the delay', async () => {
   expect(screen.getByText(/The server is busy/)).toBeOnTheScreen();
 });
 
+test('without a network, the queue says when its scans will be sent', async () => {
+  const phone = await openScanScreen();
+  await phone.setOnline(false);
+  await phone.tapCard(AMARA.cardUid);
+
+  await pressButton('1 unsent');
+
+  expect(screen.getByText(/sent as soon as it returns/)).toBeOnTheScreen();
+});
+
 test('a failed scan is listed with its reason', async () => {
   await openQueueAfterError(403, 'bus_not_assigned');
 

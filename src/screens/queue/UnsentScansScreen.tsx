@@ -1,16 +1,15 @@
 import CloudCheck from 'lucide-react-native/icons/cloud-check';
-import WifiOff from 'lucide-react-native/icons/wifi-off';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { SectionList, StyleSheet } from 'react-native';
 import { Button } from '../../components/buttons/Button';
-import { Banner } from '../../components/feedback/Banner';
 import { EmptyState } from '../../components/feedback/EmptyState';
 import { useToast } from '../../components/feedback/ToastProvider';
 import { SectionHeading } from '../../components/headers/SectionHeading';
 import { StackHeader } from '../../components/headers/StackHeader';
 import { Screen } from '../../components/layout/Screen';
 import { GroupedItem } from '../../components/list-items/GroupedItem';
+import { OfflineBanner } from '../../components/sync/OfflineBanner';
 import { useScrollProps } from '../../hooks/useScrollProps';
 import { getErrorMessage } from '../../i18n/error-text';
 import {
@@ -30,8 +29,8 @@ export function UnsentScansScreen(): ReactElement {
   const scrollProps = useScrollProps();
   const failedItems = useStoreSelector(selectFailedItems);
   const pendingItems = useStoreSelector(selectPendingItems);
-  // The oldest pending item blocks all the others.
-  const delayReasonCode = pendingItems[0]?.lastError;
+  // The oldest pending item blocks all the others. Without a network it has no error.
+  const delayReasonCode = pendingItems[0]?.lastError ?? 'no_response';
   const sections = [
     { key: 'failed', title: t('queue.failedSection'), data: failedItems },
     { key: 'pending', title: t('queue.pendingSection'), data: pendingItems },
@@ -59,10 +58,8 @@ export function UnsentScansScreen(): ReactElement {
         sections={sections}
         stickySectionHeadersEnabled={false}
         ListHeaderComponent={
-          delayReasonCode && (
-            <Banner
-              tone="warning"
-              icon={WifiOff}
+          pendingItems.length > 0 && (
+            <OfflineBanner
               message={
                 delayReasonCode === 'no_response'
                   ? t('queue.noConnection')
