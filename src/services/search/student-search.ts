@@ -11,7 +11,7 @@ export type StudentSearch<Student> = (
 ) => Promise<Student[]>;
 
 const CHUNK_SIZE = 100;
-const MAX_BLOCKING_MS = 16;
+const MAX_BLOCKING_MS = 8;
 const MAX_QUERY_LENGTH = 64;
 // Allows one wrong character in three.
 const TYPO_THRESHOLD = 0.34;
