@@ -1,4 +1,4 @@
-"""Keeps the dated roster history in step with changes to students, for one or for thousands."""
+"""Keeps the dated roster history consistent with changes to students, for one or for thousands."""
 
 from collections.abc import Collection
 from dataclasses import dataclass, field
