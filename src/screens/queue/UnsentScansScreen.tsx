@@ -58,7 +58,7 @@ export function UnsentScansScreen(): ReactElement {
         sections={sections}
         stickySectionHeadersEnabled={false}
         ListHeaderComponent={
-          pendingItems.length > 0 && (
+          pendingItems.length > 0 ? (
             <OfflineBanner
               message={
                 delayReasonCode === 'no_response'
@@ -66,7 +66,7 @@ export function UnsentScansScreen(): ReactElement {
                   : getErrorMessage({ code: delayReasonCode })
               }
             />
-          )
+          ) : null
         }
         renderSectionHeader={({ section }) => (
           <SectionHeading
