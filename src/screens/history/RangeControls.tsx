@@ -2,11 +2,12 @@ import { parseISO } from 'date-fns/parseISO';
 import Calendar from 'lucide-react-native/icons/calendar';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useToast } from '../../components/feedback/ToastProvider';
 import { DateField } from '../../components/inputs/DateField';
 import { FilterChips } from '../../components/inputs/FilterChips';
 import { Typography } from '../../components/text/Typography';
+import { useIsNarrowScreen } from '../../hooks/useIsNarrowScreen';
 import { selectServiceDate } from '../../redux/selectors/session-selectors';
 import { useStoreSelector } from '../../redux/store/hooks';
 import {
@@ -19,7 +20,6 @@ import { toServiceDate } from '../../utils/service-date';
 import type { RangeSelection } from './useHistoryScope';
 
 const PRESET_DAY_COUNTS = [7, 30, MAX_RANGE_DAYS];
-const MIN_WIDTH_FOR_ICONS = 360;
 
 interface RangeControlsProps {
   range: DateRange;
@@ -33,7 +33,7 @@ export function RangeControls({
   onChange,
 }: RangeControlsProps): ReactElement {
   const { t } = useTranslation();
-  const { width, fontScale } = useWindowDimensions();
+  const isNarrowScreen = useIsNarrowScreen();
   const showToast = useToast();
   const today = useStoreSelector(selectServiceDate);
 
@@ -55,7 +55,7 @@ export function RangeControls({
         <DateField
           isLabelHidden
           label={t(`history.${boundary}`)}
-          icon={width / fontScale >= MIN_WIDTH_FOR_ICONS ? Calendar : undefined}
+          icon={isNarrowScreen ? undefined : Calendar}
           value={parseISO(range[boundary])}
           maximumDate={parseISO(today)}
           onChange={date => changeBoundary(boundary, date)}

@@ -1,14 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions } from 'react-native';
 import { Badge } from '../../components/badges/Badge';
 import { Avatar } from '../../components/icons/Avatar';
 import { ListRow } from '../../components/list-items/ListRow';
+import { useIsNarrowScreen } from '../../hooks/useIsNarrowScreen';
 import type { Student } from '../../redux/selectors/student-selectors';
-
-// On a narrower screen, the chevron makes ordinary names wrap.
-const MIN_WIDTH_FOR_CHEVRON = 360;
 
 interface StudentRowProps {
   student: Student;
@@ -29,10 +26,10 @@ function StudentBadge({ student }: StudentRowProps): ReactElement {
 function StudentRowView({ student }: StudentRowProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { width, fontScale } = useWindowDimensions();
+  const isNarrowScreen = useIsNarrowScreen();
   return (
     <ListRow
-      hasChevron={width / fontScale >= MIN_WIDTH_FOR_CHEVRON}
+      hasChevron={!isNarrowScreen}
       title={student.fullName}
       subtitle={t('students.rosterLine', student)}
       leading={<Avatar name={student.fullName} />}

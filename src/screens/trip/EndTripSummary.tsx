@@ -6,6 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { Badge } from '../../components/badges/Badge';
 import { HaloIcon } from '../../components/icons/HaloIcon';
 import { Typography } from '../../components/text/Typography';
+import { useIsShortScreen } from '../../hooks/useIsShortScreen';
 import { selectUnlistedRiderCount } from '../../redux/selectors/count-selectors';
 import { selectServiceDate } from '../../redux/selectors/session-selectors';
 import { useStoreSelector } from '../../redux/store/hooks';
@@ -23,6 +24,7 @@ export function EndTripSummary({
   listedCount,
 }: EndTripSummaryProps): ReactElement {
   const { t } = useTranslation();
+  const isShortScreen = useIsShortScreen();
   const today = useStoreSelector(selectServiceDate);
   const unlistedCount = useStoreSelector(state =>
     selectUnlistedRiderCount(state, tripRef),
@@ -33,6 +35,7 @@ export function EndTripSummary({
   return (
     <View style={styles.summary}>
       <HaloIcon
+        size={isShortScreen ? 72 : undefined}
         icon={isEmpty ? ShieldCheck : TriangleAlert}
         tone={isEmpty ? 'success' : 'warning'}
       />

@@ -6,6 +6,7 @@ import { Avatar } from '../../components/icons/Avatar';
 import { IconDisc } from '../../components/icons/IconDisc';
 import { ListRow } from '../../components/list-items/ListRow';
 import { Typography } from '../../components/text/Typography';
+import { useIsNarrowScreen } from '../../hooks/useIsNarrowScreen';
 import { getRiderLabel } from '../../i18n/scan-result-text';
 import { selectCachedBus } from '../../redux/selectors/card-cache-selectors';
 import { useStoreSelector } from '../../redux/store/hooks';
@@ -29,7 +30,13 @@ function RosterRowView({
   const eventBus = useStoreSelector(
     state => event && selectCachedBus(state, event.busId),
   );
+  const isNarrowScreen = useIsNarrowScreen();
   const name = getRiderLabel(entry);
+  const avatar = studentName ? (
+    <Avatar name={studentName} />
+  ) : (
+    <IconDisc icon={CircleQuestionMark} tone="warning" size={40} />
+  );
 
   function getStatusText(): string | null {
     if (!event) {
@@ -61,13 +68,7 @@ function RosterRowView({
           )}
         </>
       }
-      leading={
-        studentName ? (
-          <Avatar name={studentName} />
-        ) : (
-          <IconDisc icon={CircleQuestionMark} tone="warning" size={40} />
-        )
-      }
+      leading={!isNarrowScreen && avatar}
       trailing={
         actionLabel && (
           <Button
