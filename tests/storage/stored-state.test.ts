@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { processCurrentTripRead } from '../../src/redux/thunks/scan-thunks';
 import { startHeadlessApp } from '../support/headless-app';
 import { createPhoneWithQueue, MORNING_TRIP } from '../support/scan-helpers';
 import { AMARA, MATEO } from '../support/students';
@@ -41,4 +42,19 @@ test('a date change prunes the ledger but not the queue', async () => {
 
   expect(app.state.scans.ledger.scansById).toEqual({});
   expect(app.queue).toHaveLength(1);
+});
+
+test('a read is stored when the app enters the background before the next frame', async () => {
+  const { app, phone } = await startHeadlessApp();
+  await phone.setOnline(false);
+  const frameRequest = jest
+    .spyOn(globalThis, 'requestAnimationFrame')
+    .mockReturnValue(0);
+  void app.store.dispatch(processCurrentTripRead(AMARA.cardUid));
+  frameRequest.mockRestore();
+
+  await phone.setAppState('background');
+
+  const { queue } = JSON.parse(phone.device.storage.values.get('scans'));
+  expect(queue.items).toMatchObject([{ cardUid: AMARA.cardUid }]);
 });
